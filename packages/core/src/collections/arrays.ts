@@ -17,7 +17,11 @@ export function groupBy<Item, Key>(items: readonly Item[], getKey: (item: Item) 
 }
 
 /** Binary search: the index of the first item whose key is at least `minKey`, or the length if there is none. */
-export function findLowerBound<Item>(sortedItems: readonly Item[], minKey: number, getKey: (item: Item) => number): number {
+export function findLowerBound<Item>(
+  sortedItems: readonly Item[],
+  minKey: number,
+  getKey: (item: Item) => number,
+): number {
   let low = 0;
   let high = sortedItems.length;
   while (low < high) {

@@ -14,7 +14,9 @@ export const amountField = z
   .trim()
   .min(1, 'Enter an amount')
   .transform(parseAmount)
-  .pipe(z.number('Use a positive number with up to 2 decimals').max(MAX_AMOUNT_PAISE, 'The limit is 1,000 crore rupees'));
+  .pipe(
+    z.number('Use a positive number with up to 2 decimals').max(MAX_AMOUNT_PAISE, 'The limit is 1,000 crore rupees'),
+  );
 
 export const positiveAmountField = amountField.refine((paise) => paise > 0, 'Must be more than 0');
 

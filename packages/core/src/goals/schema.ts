@@ -1,7 +1,15 @@
 import { z } from 'zod';
 
 import { MAX_AMOUNT_PAISE } from '../limits';
-import { baseRecordSchema, dateSchema, idSchema, nameSchema, paiseSchema, percentSchema, timeMsSchema } from '../records/fields';
+import {
+  baseRecordSchema,
+  dateSchema,
+  idSchema,
+  nameSchema,
+  paiseSchema,
+  percentSchema,
+  timeMsSchema,
+} from '../records/fields';
 
 export const goalSchema = baseRecordSchema.extend({
   type: z.enum(['car', 'travel', 'emergency', 'child', 'custom']),

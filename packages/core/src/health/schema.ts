@@ -16,7 +16,10 @@ export const healthEntrySchema = baseRecordSchema
 export const gymSessionSchema = baseRecordSchema.extend({
   date: dateSchema,
   workout: nameSchema,
-  minutes: z.int().min(1).max(24 * 60),
+  minutes: z
+    .int()
+    .min(1)
+    .max(24 * 60),
   notes: notesSchema,
 });
 

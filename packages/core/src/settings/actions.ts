@@ -18,7 +18,11 @@ export function updateSettings(transaction: Transaction, changes: Partial<Settin
   transaction.putRecord('settings', { ...getSettings(transaction), ...changes });
 }
 
-export function completeOnboarding(transaction: Transaction, limits: DisciplineLimits, settings: Partial<Settings>): void {
+export function completeOnboarding(
+  transaction: Transaction,
+  limits: DisciplineLimits,
+  settings: Partial<Settings>,
+): void {
   transaction.putStoredRecord('settings', { ...DEFAULT_SETTINGS, ...settings, ...SEED_METADATA }, 'dirty');
   transaction.putStoredRecord('disciplineRules', { ...limits, id: INITIAL_RULES_ID, ...SEED_METADATA }, 'dirty');
   for (const category of SEEDED_CATEGORIES) {

@@ -14,7 +14,10 @@ export const deviceStateSchema = z.object({
   lastExportAt: timeMsSchema.nullable().default(null),
   aiConsent: z.boolean().default(false),
   /** The server's count of generations left on `date`. */
-  aiQuota: z.object({ date: dateSchema, remainingCount: z.int().min(0) }).nullable().default(null),
+  aiQuota: z
+    .object({ date: dateSchema, remainingCount: z.int().min(0) })
+    .nullable()
+    .default(null),
   syncEnabled: z.boolean().default(false),
   lastSyncAt: timeMsSchema.nullable().default(null),
   /** The last server revision that this device has stored in full. */

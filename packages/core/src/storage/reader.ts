@@ -12,14 +12,19 @@ export interface StagedChanges {
 /** Reads `snapshot`, overlaid with `staged` if given. */
 export function createReader(snapshot: Snapshot, staged?: StagedChanges): JournalReader {
   function getStoredRecord(collection: CollectionName, id: string): StoredRecord | undefined {
-    return staged?.writesByCollection.get(collection)?.get(id)?.record ?? snapshot.tables[collection].getStoredRecord(id);
+    return (
+      staged?.writesByCollection.get(collection)?.get(id)?.record ?? snapshot.tables[collection].getStoredRecord(id)
+    );
   }
 
   function getStoredRecords(collection: CollectionName): readonly StoredRecord[] {
     const records = snapshot.tables[collection].getStoredRecords();
     const writes = staged?.writesByCollection.get(collection);
     if (!writes) return records;
-    return [...records.filter((record) => !writes.has(record.id)), ...Array.from(writes.values(), (write) => write.record)];
+    return [
+      ...records.filter((record) => !writes.has(record.id)),
+      ...Array.from(writes.values(), (write) => write.record),
+    ];
   }
 
   function getRecord(collection: CollectionName, id: string): LiveRecord | undefined {

@@ -45,7 +45,9 @@ async function commitChanges(storage: KeyValueStorage, snapshot: Snapshot, stage
   if (staged.deviceState || !snapshot.isPersisted) entries[DEVICE_STATE_KEY] = JSON.stringify(deviceState);
   if (!snapshot.isPersisted) entries[FORMAT_VERSION_KEY] = String(FORMAT_VERSION);
   if (Object.keys(entries).length > MAX_KEYS_PER_CALL) {
-    throw new UserFacingError('That is too much to save at once: the limit is about 1,99,000 records. Nothing was changed.');
+    throw new UserFacingError(
+      'That is too much to save at once: the limit is about 1,99,000 records. Nothing was changed.',
+    );
   }
 
   await storage.setMany(entries).catch(throwWriteError);

@@ -58,7 +58,9 @@ export function parseSnapshot(entries: StorageEntries): Snapshot {
   }
 
   const isPersisted = keys.length > 0;
-  const deviceState = isPersisted ? deviceStateSchema.safeParse(parseJson(entries[DEVICE_STATE_KEY])).data : createDeviceState();
+  const deviceState = isPersisted
+    ? deviceStateSchema.safeParse(parseJson(entries[DEVICE_STATE_KEY])).data
+    : createDeviceState();
   if (!deviceState) throw new CorruptStorageError([...corruptKeys, DEVICE_STATE_KEY]);
   if (corruptKeys.length > 0) throw new CorruptStorageError(corruptKeys);
   return { tables, deviceState, isPersisted };

@@ -15,7 +15,11 @@ export interface Transaction extends JournalReader {
   /** Replaces a live record with a dirty tombstone. Does nothing for an unknown or deleted `id`. */
   deleteRecord: (collection: CollectionName, id: string, fillIds?: string[]) => void;
   /** Stores `record` unchanged, for seeds, sync and restore. */
-  putStoredRecord: <Name extends CollectionName>(collection: Name, record: StoredRecord<Name>, syncStatus: SyncStatus) => void;
+  putStoredRecord: <Name extends CollectionName>(
+    collection: Name,
+    record: StoredRecord<Name>,
+    syncStatus: SyncStatus,
+  ) => void;
   updateDeviceState: (changes: Partial<DeviceState>) => void;
 }
 

@@ -6,7 +6,13 @@ import { calculateTradeFigures } from '../trades/fills';
 import { parseIstTime, TEST_DATE } from './time';
 
 /** `price` is in rupees and `time` is in the format of `parseIstTime`. */
-export function buildFill(side: Fill['side'], qty: number, price: number, time = '10:00', fields: Partial<Fill> = {}): Fill {
+export function buildFill(
+  side: Fill['side'],
+  qty: number,
+  price: number,
+  time = '10:00',
+  fields: Partial<Fill> = {},
+): Fill {
   return {
     id: createId(),
     side,
@@ -31,7 +37,12 @@ export interface TradeOptions extends Partial<Omit<Trade, 'pnl' | 'status' | 'en
 }
 
 /** A closed NIFTY option trade. `exitPrice: null` leaves it open, and `fills` overrides the prices and times. */
-export function buildTrade({ entryTime = '09:30', exitTime = entryTime, pnlRupees, ...fields }: TradeOptions = {}): Trade {
+export function buildTrade({
+  entryTime = '09:30',
+  exitTime = entryTime,
+  pnlRupees,
+  ...fields
+}: TradeOptions = {}): Trade {
   const { side = 'long', qty = 1, charges = 0, entryPrice = pnlRupees === undefined ? 100 : 1_000_000 } = fields;
   const { exitPrice = entryPrice + (pnlRupees ?? 10) } = fields;
   const fills = fields.fills ?? [

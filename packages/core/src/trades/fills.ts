@@ -2,7 +2,10 @@ import type { Fill, Trade } from './schema';
 
 import { sumBy } from '../collections/arrays';
 
-export type TradeFigures = Pick<Trade, 'side' | 'qty' | 'entryPrice' | 'exitPrice' | 'entryAt' | 'exitAt' | 'pnl' | 'status'>;
+export type TradeFigures = Pick<
+  Trade,
+  'side' | 'qty' | 'entryPrice' | 'exitPrice' | 'entryAt' | 'exitAt' | 'pnl' | 'status'
+>;
 
 /** Part of an entry fill paired with part of an exit fill. Values are in paise. */
 export interface MatchedLot {

@@ -4,7 +4,14 @@ import type { Trade } from './schema';
 
 import { diffArrays, findLowerBound, groupBy } from '../collections/arrays';
 import { convertDateToDayNumber, getDayStartMs } from '../time/ist';
-import { compareByEntry, compareByExit, createSinglePosition, createSpreadPosition, getPositionId, isClosedPosition } from './positions';
+import {
+  compareByEntry,
+  compareByExit,
+  createSinglePosition,
+  createSpreadPosition,
+  getPositionId,
+  isClosedPosition,
+} from './positions';
 
 /** The journal's positions, sorted oldest first so that any period is a binary search away. */
 export interface PositionIndex {
@@ -22,9 +29,13 @@ const EMPTY_INDEX: PositionIndex = { trades: [], positions: [], openPositions: [
 /** Given the `previous` index, it rebuilds only the positions whose trades changed; the others keep their identity. */
 export function buildPositionIndex(trades: readonly Trade[], previous = EMPTY_INDEX): PositionIndex {
   const { removed, added } = diffArrays(previous.trades, trades);
-  const changedSpreadIds = new Set([...removed, ...added].filter((trade) => trade.spreadId !== null).map(getPositionId));
+  const changedSpreadIds = new Set(
+    [...removed, ...added].filter((trade) => trade.spreadId !== null).map(getPositionId),
+  );
   const changedLegs =
-    changedSpreadIds.size > 0 ? trades.filter((trade) => trade.spreadId !== null && changedSpreadIds.has(trade.spreadId)) : [];
+    changedSpreadIds.size > 0
+      ? trades.filter((trade) => trade.spreadId !== null && changedSpreadIds.has(trade.spreadId))
+      : [];
 
   const staleIds = new Set([...removed.map(getPositionId), ...changedSpreadIds]);
   const newPositions = [
@@ -32,7 +43,11 @@ export function buildPositionIndex(trades: readonly Trade[], previous = EMPTY_IN
     ...Array.from(groupBy(changedLegs, getPositionId).values(), createSpreadPosition),
   ];
 
-  function mergePositions<Item extends Position>(sorted: readonly Item[], additions: Item[], compare: typeof compareByEntry): Item[] {
+  function mergePositions<Item extends Position>(
+    sorted: readonly Item[],
+    additions: Item[],
+    compare: typeof compareByEntry,
+  ): Item[] {
     const retained = staleIds.size > 0 ? sorted.filter((position) => !staleIds.has(position.id)) : sorted;
     return retained.concat(additions).sort(compare);
   }
@@ -40,12 +55,21 @@ export function buildPositionIndex(trades: readonly Trade[], previous = EMPTY_IN
   return {
     trades,
     positions: mergePositions(previous.positions, newPositions, compareByEntry),
-    openPositions: mergePositions(previous.openPositions, newPositions.filter((position) => !isClosedPosition(position)), compareByEntry),
+    openPositions: mergePositions(
+      previous.openPositions,
+      newPositions.filter((position) => !isClosedPosition(position)),
+      compareByEntry,
+    ),
     closedPositions: mergePositions(previous.closedPositions, newPositions.filter(isClosedPosition), compareByExit),
   };
 }
 
-function sliceByDays<Item>(sorted: readonly Item[], firstDay: number, lastDay: number, getTime: (item: Item) => number): Item[] {
+function sliceByDays<Item>(
+  sorted: readonly Item[],
+  firstDay: number,
+  lastDay: number,
+  getTime: (item: Item) => number,
+): Item[] {
   return sorted.slice(
     findLowerBound(sorted, getDayStartMs(firstDay), getTime),
     findLowerBound(sorted, getDayStartMs(lastDay + 1), getTime),

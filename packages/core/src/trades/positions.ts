@@ -32,7 +32,9 @@ export function compareByEntry(left: Sortable, right: Sortable): number {
 }
 
 export function compareByExit(left: Sortable, right: Sortable): number {
-  return (left.exitAt ?? 0) - (right.exitAt ?? 0) || left.createdAt - right.createdAt || compareStrings(left.id, right.id);
+  return (
+    (left.exitAt ?? 0) - (right.exitAt ?? 0) || left.createdAt - right.createdAt || compareStrings(left.id, right.id)
+  );
 }
 
 export function isClosedPosition(position: Position): position is ClosedPosition {

@@ -2,7 +2,16 @@ import { z } from 'zod';
 
 import { MAX_FILL_COUNT, MAX_QUANTITY, MAX_TAG_COUNT } from '../limits';
 import { chargeBreakdownSchema, exchangeSchema } from '../marketData/schema';
-import { baseRecordSchema, dateSchema, idSchema, nameSchema, notesSchema, paiseSchema, percentSchema, timeMsSchema } from '../records/fields';
+import {
+  baseRecordSchema,
+  dateSchema,
+  idSchema,
+  nameSchema,
+  notesSchema,
+  paiseSchema,
+  percentSchema,
+  timeMsSchema,
+} from '../records/fields';
 import { fillOriginSchema } from '../tradebook/schema';
 
 export const instrumentTypeSchema = z.enum(['index_option', 'index_future', 'stock_option', 'stock_future', 'stock']);
