@@ -6,7 +6,10 @@ import tseslint from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.spec.ts', 'tests/**', '**/testing/**'];
 
-const DEV_IMPORTS = { regex: '^@niyam/dev|/dev/|/testing/', message: 'Released code must not import dev or test tooling.' };
+const DEV_IMPORTS = {
+  regex: '^@niyam/dev|/dev/|/testing/',
+  message: 'Released code must not import dev or test tooling.',
+};
 const SERVER_IMPORTS = { regex: '^(node:|@niyam/functions)', message: 'This module runs on the phone.' };
 const APP_IMPORTS = { regex: '^(react|@react|@niyam/app|jotai)', message: 'Only packages/app depends on React.' };
 const FIREBASE_IMPORTS = { regex: '^@?firebase', message: 'packages/core reaches the cloud through interfaces.' };
@@ -36,6 +39,7 @@ export default defineConfig(
     languageOptions: { parserOptions: { projectService: true } },
     rules: {
       eqeqeq: 'error',
+      '@typescript-eslint/no-empty-object-type': ['error', { allowInterfaces: 'with-single-extends' }],
       'no-nested-ternary': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
@@ -46,9 +50,18 @@ export default defineConfig(
   },
   { files: ['packages/app/src/**/*.{ts,tsx}', 'dev/**/*.tsx'], extends: [reactHooks.configs.flat.recommended] },
   { files: TEST_FILES, rules: { '@typescript-eslint/explicit-function-return-type': 'off' } },
+  {
+    files: ['packages/{app,core}/src/**'],
+    ignores: TEST_FILES,
+    // Node's types declare these globals, but Hermes does not provide them.
+    rules: { 'no-restricted-globals': ['error', 'Buffer', 'TextDecoder', 'Worker', 'crypto', 'structuredClone'] },
+  },
   restrictImports('packages/core/src/**/*.ts', [DEV_IMPORTS, SERVER_IMPORTS, APP_IMPORTS, FIREBASE_IMPORTS]),
   restrictImports('packages/functions/src/**/*.ts', [DEV_IMPORTS, APP_IMPORTS]),
   restrictImports('packages/app/src/**/*.{ts,tsx}', PHONE_RESTRICTIONS),
-  restrictImports('packages/app/src/{ui,charts,state,theme,services}/**/*.{ts,tsx}', [...PHONE_RESTRICTIONS, FEATURE_IMPORTS]),
+  restrictImports('packages/app/src/{ui,charts,state,theme,services}/**/*.{ts,tsx}', [
+    ...PHONE_RESTRICTIONS,
+    FEATURE_IMPORTS,
+  ]),
   restrictImports('packages/app/src/features/**/*.{ts,tsx}', [...PHONE_RESTRICTIONS, SIBLING_FEATURE_IMPORTS]),
 );

@@ -1,0 +1,33 @@
+import type { Services } from '@niyam/app/services/services';
+import type { MemoryStorage } from '@niyam/core/testing/memoryStorage';
+import type { FakeClock } from '@niyam/core/testing/time';
+import type { FakeConnectivity } from './fakeConnectivity';
+import type { FakeFiles } from './fakeFiles';
+import type { FakeNotifications } from './fakeNotifications';
+
+import { createMemoryStorage } from '@niyam/core/testing/memoryStorage';
+import { createFakeClock } from '@niyam/core/testing/time';
+
+import { createFakeConnectivity } from './fakeConnectivity';
+import { createFakeFiles } from './fakeFiles';
+import { createFakeNotifications } from './fakeNotifications';
+
+export interface FakeServices extends Services {
+  storage: MemoryStorage;
+  clock: FakeClock;
+  notifications: FakeNotifications;
+  files: FakeFiles;
+  connectivity: FakeConnectivity;
+}
+
+export function createFakeServices(): FakeServices {
+  return {
+    storage: createMemoryStorage(),
+    clock: createFakeClock(),
+    notifications: createFakeNotifications(),
+    files: createFakeFiles(),
+    connectivity: createFakeConnectivity(),
+    haptics: { playImpact: () => undefined, playSelection: () => undefined },
+    splashScreen: { hide: () => Promise.resolve() },
+  };
+}

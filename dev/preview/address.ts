@@ -1,0 +1,2 @@
+export const PREVIEW_HOST = '127.0.0.1';
+export const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 5173);

@@ -1,0 +1,26 @@
+import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import ChartCandlestick from 'lucide-react-native/icons/chart-candlestick';
+import House from 'lucide-react-native/icons/house';
+
+import { HomeScreen } from '../features/home/HomeScreen';
+import { Icon } from '../ui/Icon';
+import { TabBar } from './TabBar';
+import { TradesTab } from './TradesTab';
+
+function createTabOptions(icon: LucideIcon): BottomTabNavigationOptions {
+  return {
+    tabBarIcon: ({ focused, size }) => <Icon icon={icon} color={focused ? 'accent' : 'textMuted'} size={size} />,
+  };
+}
+
+export const MainTabs = createBottomTabNavigator({
+  screenOptions: { headerShown: false, freezeOnBlur: true },
+  tabBar: (props) => <TabBar {...props} />,
+  screens: {
+    Home: { screen: HomeScreen, options: createTabOptions(House) },
+    Trades: { screen: TradesTab, options: createTabOptions(ChartCandlestick) },
+  },
+});

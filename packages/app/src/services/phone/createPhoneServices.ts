@@ -1,0 +1,28 @@
+import type { Connectivity, Services } from '../services';
+
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import BootSplash from 'react-native-bootsplash';
+import { trigger } from 'react-native-haptic-feedback';
+
+import { phoneFiles } from './phoneFiles';
+import { phoneNotifications } from './phoneNotifications';
+
+function createConnectivity(): Connectivity {
+  // The reachability check would send a request to Google every minute on iOS.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  return { subscribe: (listener) => NetInfo.addEventListener((state) => listener(state.isConnected !== false)) };
+}
+
+export function createPhoneServices(): Services {
+  return {
+    // The default export is the legacy store, whose batch write is not atomic on iOS.
+    storage: createAsyncStorage('journal'),
+    clock: { getTime: Date.now },
+    notifications: phoneNotifications,
+    files: phoneFiles,
+    connectivity: createConnectivity(),
+    haptics: { playImpact: () => trigger('impactLight'), playSelection: () => trigger('selection') },
+    splashScreen: { hide: () => BootSplash.hide({ fade: true }) },
+  };
+}

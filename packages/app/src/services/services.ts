@@ -1,0 +1,20 @@
+import type { KeyValueStorage } from '@niyam/core/storage/keyValueStorage';
+import type { Clock } from '@niyam/core/time/clock';
+import type { Files } from './files';
+import type { Notifications } from './notifications';
+
+export interface Connectivity {
+  /** Calls `listener` with the current state and with each change. Returns the unsubscribe function. */
+  subscribe: (listener: (isOnline: boolean) => void) => () => void;
+}
+
+/** Everything that touches the device or the network. An entry point passes the implementations to `<App>`. */
+export interface Services {
+  storage: KeyValueStorage;
+  clock: Clock;
+  notifications: Notifications;
+  files: Files;
+  connectivity: Connectivity;
+  haptics: { playImpact: () => void; playSelection: () => void };
+  splashScreen: { hide: () => Promise<void> };
+}

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import type { SelectionProps } from './options';
+
+import { ScrollView, View } from 'react-native';
+
+import { MIN_TOUCH_SIZE, SPACING } from '../theme/tokens';
+import { createThemedStyles } from '../theme/useTheme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const TAB_PADDING = 10;
+
+/** The underlined segments below a tab's title. */
+export function TabStrip<Value>({ options, value, onChange }: SelectionProps<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={styles.strip}>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.tabs}>
+        {options.map((option) => {
+          const isSelected = option.value === value;
+          return (
+            <Touchable
+              key={option.label}
+              role="tab"
+              label={option.label}
+              aria-selected={isSelected}
+              onPress={() => onChange(option.value)}
+              style={styles.tab}
+            >
+              <Text variant={isSelected ? 'strong' : 'body'} color={isSelected ? 'textStrong' : 'textMuted'}>
+                {option.label}
+              </Text>
+              {isSelected && <View style={styles.indicator} />}
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  strip: { borderBottomWidth: 1, borderBottomColor: colors.border },
+  tabs: { paddingHorizontal: SPACING.screen - TAB_PADDING },
+  tab: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: TAB_PADDING },
+  indicator: {
+    position: 'absolute',
+    left: TAB_PADDING,
+    right: TAB_PADDING,
+    bottom: 0,
+    height: 2,
+    backgroundColor: colors.accent,
+  },
+}));

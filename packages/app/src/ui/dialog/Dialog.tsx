@@ -1,0 +1,92 @@
+import type { ComponentType, ReactNode } from 'react';
+import type { ModalProps } from 'react-native-modal';
+
+import X from 'lucide-react-native/icons/x';
+import { ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import ReactNativeModal from 'react-native-modal';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { DURATIONS_MS, RADII, SPACING } from '../../theme/tokens';
+import { createThemedStyles, useTheme } from '../../theme/useTheme';
+import { IconButton } from '../IconButton';
+import { Row } from '../layout';
+import { Text } from '../Text';
+
+// The library's types rely on `defaultProps` to make its props optional, which React 19's types no longer apply.
+const Modal = ReactNativeModal as unknown as ComponentType<Partial<ModalProps>>;
+
+export interface DialogProps {
+  title: string;
+  isOpen: boolean;
+  /** Called for the close button, the backdrop and Android's back button. */
+  onClose: () => void;
+  /** Called after the closing animation. Open the next dialog here: iOS cannot present one while another closes. */
+  onHidden?: () => void;
+  /** Mounted only while the dialog is visible, so its state resets on each opening. */
+  children: ReactNode;
+}
+
+/** The only importer of react-native-modal, which uses `InteractionManager`; React Native 0.87 removes that API. */
+export function Dialog({ title, isOpen, onClose, onHidden, children }: DialogProps): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      isVisible={isOpen}
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      onModalHide={onHidden}
+      animationIn="fadeIn"
+      animationOut="fadeOut"
+      animationInTiming={DURATIONS_MS.transition}
+      animationOutTiming={DURATIONS_MS.transition}
+      backdropTransitionInTiming={DURATIONS_MS.transition}
+      backdropTransitionOutTiming={DURATIONS_MS.transition}
+      backdropColor={colors.backdrop}
+      backdropOpacity={0.6}
+      statusBarTranslucent
+      style={{
+        marginHorizontal: SPACING.screen,
+        marginTop: insets.top + SPACING.screen,
+        marginBottom: insets.bottom + SPACING.screen,
+      }}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={insets.top + 2 * SPACING.screen}
+        style={styles.container}
+      >
+        <View aria-modal style={styles.dialog}>
+          <Row style={styles.header}>
+            <Text variant="value" role="heading" fill>
+              {title}
+            </Text>
+            <IconButton icon={X} label="Dismiss" onPress={onClose} />
+          </Row>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: { flex: 1, justifyContent: 'center', pointerEvents: 'box-none' },
+  dialog: {
+    flexShrink: 1,
+    borderRadius: RADII.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  header: { paddingLeft: SPACING.screen, paddingRight: 4, paddingVertical: 6 },
+  content: { gap: SPACING.screen, paddingHorizontal: SPACING.screen, paddingBottom: SPACING.screen },
+}));

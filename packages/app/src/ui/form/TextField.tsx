@@ -1,0 +1,123 @@
+import type { ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import type { TextInput as NativeTextInput, TextInputProps } from 'react-native';
+import type { FieldProps } from './FieldFrame';
+
+import { useImperativeHandle, useRef, useState } from 'react';
+import { useController } from 'react-hook-form';
+import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
+import { TextInput } from 'react-native-paper';
+
+import { FONTS, TEXT_STYLES } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+import { useAmountMask } from '../amountMask';
+import { Row } from '../layout';
+import { Text } from '../Text';
+import { FIELD_PADDING, FieldFrame } from './FieldFrame';
+
+type InputOptions = Pick<
+  TextInputProps,
+  | 'inputMode'
+  | 'placeholder'
+  | 'multiline'
+  | 'autoFocus'
+  | 'autoCapitalize'
+  | 'autoComplete'
+  | 'autoCorrect'
+  | 'secureTextEntry'
+  | 'selectTextOnFocus'
+>;
+
+export interface TextFieldProps<Values extends FieldValues> extends FieldProps<Values>, InputOptions {
+  /** A unit or a control inside the field, on the right. */
+  trailing?: ReactNode;
+  /** Replaces the keyboard's Next key with Done. */
+  onSubmit?: () => void;
+  onBlur?: (text: string) => void;
+  onChangeText?: (text: string) => void;
+}
+
+export function TextField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  hint,
+  fill,
+  trailing,
+  placeholder,
+  onSubmit,
+  onBlur,
+  onChangeText,
+  ...inputOptions
+}: TextFieldProps<Values>): ReactNode {
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const maskText = useAmountMask();
+  const {
+    field: { ref: registerInput, ...field },
+    fieldState,
+  } = useController({ control, name });
+  const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<NativeTextInput>(null);
+  // The form focuses its first invalid field, which scrolls that field's error into view.
+  useImperativeHandle(registerInput, () => ({ focus: () => inputRef.current?.focus() }), []);
+
+  function handleChangeText(text: string): void {
+    field.onChange(text);
+    onChangeText?.(text);
+  }
+
+  function handleBlur(): void {
+    setIsFocused(false);
+    field.onBlur();
+    onBlur?.(field.value);
+  }
+
+  return (
+    <FieldFrame error={fieldState.error?.message} hint={hint} fill={fill} isFocused={isFocused}>
+      <Row gap={0}>
+        <Pressable accessible={false} tabIndex={-1} onPress={() => inputRef.current?.focus()} style={styles.content}>
+          <Text variant="caption" aria-hidden>
+            {label}
+          </Text>
+          <TextInput
+            ref={inputRef}
+            accessibilityLabel={label}
+            value={field.value}
+            onChangeText={handleChangeText}
+            onFocus={() => setIsFocused(true)}
+            onBlur={handleBlur}
+            {...(!inputOptions.multiline && {
+              enterKeyHint: onSubmit ? 'done' : 'next',
+              submitBehavior: 'submit',
+              onSubmitEditing: onSubmit ?? (() => KeyboardController.setFocusTo('next')),
+            })}
+            placeholder={placeholder && maskText(placeholder)}
+            placeholderTextColor={colors.textMuted}
+            underlineStyle={styles.underline}
+            style={[styles.input, !inputOptions.multiline && { height: TEXT_STYLES.value.lineHeight * fontScale }]}
+            contentStyle={inputOptions.multiline ? styles.multilineText : styles.text}
+            {...inputOptions}
+          />
+        </Pressable>
+        {typeof trailing === 'string' ? (
+          <Text color="textMuted" style={styles.unit}>
+            {trailing}
+          </Text>
+        ) : (
+          trailing
+        )}
+      </Row>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, ...FIELD_PADDING },
+  input: { paddingHorizontal: 0, backgroundColor: 'transparent' },
+  underline: { display: 'none' },
+  text: { fontFamily: FONTS.semiBold, paddingTop: 0, paddingBottom: 0 },
+  multilineText: { minHeight: 64, fontSize: TEXT_STYLES.body.fontSize, paddingTop: 2, paddingBottom: 2 },
+  unit: { paddingRight: FIELD_PADDING.paddingHorizontal },
+});
