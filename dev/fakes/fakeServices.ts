@@ -1,6 +1,7 @@
 import type { Services } from '@niyam/app/services/services';
 import type { MemoryStorage } from '@niyam/core/testing/memoryStorage';
 import type { FakeClock } from '@niyam/core/testing/time';
+import type { FakeCloud } from './fakeCloud';
 import type { FakeConnectivity } from './fakeConnectivity';
 import type { FakeFiles } from './fakeFiles';
 import type { FakeNotifications } from './fakeNotifications';
@@ -8,6 +9,7 @@ import type { FakeNotifications } from './fakeNotifications';
 import { createMemoryStorage } from '@niyam/core/testing/memoryStorage';
 import { createFakeClock } from '@niyam/core/testing/time';
 
+import { createFakeCloud } from './fakeCloud';
 import { createFakeConnectivity } from './fakeConnectivity';
 import { createFakeFiles } from './fakeFiles';
 import { createFakeNotifications } from './fakeNotifications';
@@ -18,6 +20,7 @@ export interface FakeServices extends Services {
   notifications: FakeNotifications;
   files: FakeFiles;
   connectivity: FakeConnectivity;
+  cloud: FakeCloud;
 }
 
 export function createFakeServices(): FakeServices {
@@ -27,6 +30,7 @@ export function createFakeServices(): FakeServices {
     notifications: createFakeNotifications(),
     files: createFakeFiles(),
     connectivity: createFakeConnectivity(),
+    cloud: createFakeCloud(),
     haptics: { playImpact: () => undefined, playSelection: () => undefined },
     splashScreen: { hide: () => Promise.resolve() },
   };

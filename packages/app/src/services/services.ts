@@ -1,5 +1,6 @@
 import type { KeyValueStorage } from '@niyam/core/storage/keyValueStorage';
 import type { Clock } from '@niyam/core/time/clock';
+import type { Cloud } from './cloud';
 import type { Files } from './files';
 import type { Notifications } from './notifications';
 
@@ -15,6 +16,8 @@ export interface Services {
   notifications: Notifications;
   files: Files;
   connectivity: Connectivity;
+  /** Null when no Firebase project is configured. */
+  cloud: Cloud | null;
   haptics: { playImpact: () => void; playSelection: () => void };
   splashScreen: { hide: () => Promise<void> };
 }

@@ -22,6 +22,7 @@ export function createPhoneServices(): Services {
     notifications: phoneNotifications,
     files: phoneFiles,
     connectivity: createConnectivity(),
+    cloud: null,
     haptics: { playImpact: () => trigger('impactLight'), playSelection: () => trigger('selection') },
     splashScreen: { hide: () => BootSplash.hide({ fade: true }) },
   };
