@@ -18,12 +18,17 @@ export const deviceStateSchema = z.object({
     .object({ date: dateSchema, remainingCount: z.int().min(0) })
     .nullable()
     .default(null),
+  /** The signed-in user. It is kept here so that showing it loads no Firebase code, and erasing ends the session. */
+  account: z.object({ uid: z.string(), email: z.string() }).nullable().default(null),
+  /** Why the server ended the last session. Null after a sign-in. */
+  sessionEndReason: z.enum(['accountDeleted', 'sessionExpired']).nullable().default(null),
   syncEnabled: z.boolean().default(false),
   lastSyncAt: timeMsSchema.nullable().default(null),
   /** The last server revision that this device has stored in full. */
   syncCursor: z.int().min(0).default(0),
   /** The uid that first synced this journal. */
   ownerId: z.string().nullable().default(null),
+  /** True from an account deletion request until its outcome is known. */
   deletionPending: z.boolean().default(false),
 });
 

@@ -1,0 +1,43 @@
+import type { CollectionName } from '../records/collections';
+import type { RecordChange, RemoteDocument } from './protocol';
+import type { SyncRun } from './syncRun';
+
+import { refreshTodaySnapshot } from '../netWorth/snapshots';
+import { COLLECTION_NAMES } from '../records/collections';
+import { mergeChanges, parseDocument } from './merge';
+
+const PAGE_SIZE = 400;
+/** Each write recomputes the open screen's figures, so pages are buffered up to this count and stored together. */
+const MAX_BUFFERED_RECORD_COUNT = 4_000;
+
+/** Stores every document above the cursor, and only then moves the cursor to `revision`. */
+export async function pullChanges(run: SyncRun, revision: number): Promise<void> {
+  const afterRevision = run.store.getDeviceState().syncCursor;
+  const bufferedChanges: RecordChange[] = [];
+  let recordCount = 0;
+
+  async function storePage(collection: CollectionName, page: RemoteDocument[]): Promise<void> {
+    bufferedChanges.push(...page.map((document) => parseDocument(collection, document)));
+    recordCount += page.length;
+    run.reportProgress({ phase: 'pulling', recordCount });
+    if (bufferedChanges.length < MAX_BUFFERED_RECORD_COUNT) return;
+    const changes = bufferedChanges.splice(0);
+    await run.store.runTransaction((transaction) => mergeChanges(transaction, changes));
+  }
+
+  async function pullCollection(collection: CollectionName): Promise<void> {
+    let page: RemoteDocument[] = [];
+    do {
+      const query = { collection, afterRevision, lastDocument: page.at(-1), pageSize: PAGE_SIZE };
+      page = await run.sendRequest((remote) => remote.readPage(run.uid, query));
+      await storePage(collection, page);
+    } while (page.length === PAGE_SIZE);
+  }
+
+  await Promise.all(COLLECTION_NAMES.map(pullCollection));
+  await run.store.runTransaction((transaction) => {
+    mergeChanges(transaction, bufferedChanges);
+    refreshTodaySnapshot(transaction);
+    transaction.updateDeviceState({ syncCursor: revision });
+  });
+}
