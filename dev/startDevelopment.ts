@@ -21,7 +21,9 @@ async function startDevelopment(): Promise<number> {
   const exitCode = Promise.race([preview.exitCode, interruption]);
 
   Promise.race([emulators.ready.then(createTestLogin), exitCode]).catch((error: Error) => {
-    console.warn(`${error.message}\nThe preview still works, without sync and AI. They need Java and the Firebase CLI.`);
+    console.warn(
+      `${error.message}\nThe preview still works, without sync and AI. They need Java and the Firebase CLI.`,
+    );
   });
 
   return exitCode.finally(() => Promise.all([preview.stop(), emulators.stop()]));

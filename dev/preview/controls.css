@@ -44,3 +44,11 @@ label {
 button:active {
   opacity: 0.6;
 }
+label + h1 {
+  margin-top: 14px;
+}
+code {
+  color: #f2f3f5;
+  font: inherit;
+  user-select: all;
+}

@@ -1,6 +1,8 @@
 /** The page around the phone frame. It reaches the app's stand-ins through the iframe's window. */
 import type { PreviewServices } from './previewServices';
 
+import { TEST_LOGIN } from '../emulators/config';
+
 const frame = document.querySelector('iframe')!;
 const offlineCheckbox = document.querySelector<HTMLInputElement>('#offline')!;
 const denyNotificationsCheckbox = document.querySelector<HTMLInputElement>('#deny-notifications')!;
@@ -22,6 +24,8 @@ function applyCheckboxes(): void {
   frame.contentDocument?.dispatchEvent(new Event('visibilitychange'));
 }
 
+document.querySelector('#test-email')!.textContent = TEST_LOGIN.email;
+document.querySelector('#test-password')!.textContent = TEST_LOGIN.password;
 document.querySelector('#load-sample')!.addEventListener('click', () => loadApp('?scenario=sample'));
 document.querySelector('#reset')!.addEventListener('click', () => loadApp('?scenario=fresh'));
 document.querySelector('#fail-write')!.addEventListener('click', () => getServices()?.storage.failNextWrite());

@@ -17,6 +17,9 @@
       <button id="fail-write">Fail the next write</button>
       <label><input id="offline" type="checkbox" /> Offline</label>
       <label><input id="deny-notifications" type="checkbox" /> Deny notifications</label>
+      <h1>Test login for Settings › Sync</h1>
+      <code id="test-email"></code>
+      <code id="test-password"></code>
     </aside>
     <script type="module" src="./controls.ts"></script>
   </body>

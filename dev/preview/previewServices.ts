@@ -5,6 +5,7 @@ import type { StorageSeed } from '../sampleData/seedStorage';
 
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
+import { createLazyCloud } from '@niyam/app/services/cloud';
 import { createFaultyStorage } from '@niyam/core/testing/faultyStorage';
 
 import { createFakeServices } from '../fakes/fakeServices';
@@ -22,6 +23,8 @@ export interface PreviewOptions {
   seed?: StorageSeed;
   /** Freezes the app's clock. */
   nowMs?: number;
+  /** False simulates a build with no Firebase configuration. */
+  hasFirebaseProject?: boolean;
 }
 
 declare global {
@@ -31,9 +34,14 @@ declare global {
   }
 }
 
-export function createPreviewServices({ nowMs }: PreviewOptions): PreviewServices {
+export function createPreviewServices({ nowMs, hasFirebaseProject = true }: PreviewOptions): PreviewServices {
+  const fakeServices = createFakeServices();
+  const cloud = createLazyCloud(async () =>
+    (await import('./browserCloud')).createBrowserCloud(fakeServices.connectivity),
+  );
   return {
-    ...createFakeServices(),
+    ...fakeServices,
+    cloud: hasFirebaseProject ? cloud : null,
     storage: createFaultyStorage(createAsyncStorage('journal')),
     clock: { getTime: () => nowMs ?? Date.now() },
     files: browserFiles,

@@ -1,10 +1,5 @@
-import { createElement } from 'react';
-import { AppRegistry } from 'react-native';
-
-import { name as appName } from './app.json';
-import { App } from './src/App';
+import options from './firebaseOptions.json';
+import { registerApp } from './src/registerApp';
 import { createPhoneServices } from './src/services/phone/createPhoneServices';
 
-const services = createPhoneServices();
-
-AppRegistry.registerComponent(appName, () => () => createElement(App, { services }));
+registerApp(createPhoneServices(options.projectId ? { options } : null));

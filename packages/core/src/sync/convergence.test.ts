@@ -72,7 +72,9 @@ async function runSimulation(seed: number) {
   async function editRecord(device: TestDevice, stepIndex: number) {
     const id = pickItem(RECORD_IDS);
     // The clock advances every tenth step, so that some edits tie.
-    device.clock.setTime(parseIstTime('12:00') + Math.floor(stepIndex / 10) * 10 * MINUTE_MS + pickItem(CLOCK_SKEWS_MS));
+    device.clock.setTime(
+      parseIstTime('12:00') + Math.floor(stepIndex / 10) * 10 * MINUTE_MS + pickItem(CLOCK_SKEWS_MS),
+    );
     await Promise.allSettled([getRandom() < 0.3 ? device.deleteExpense(id) : device.saveExpenses({ [id]: stepIndex })]);
     const version = getVersion(device, id);
     if (version) versionsById.get(id)!.push(version);

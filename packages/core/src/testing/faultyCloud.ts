@@ -38,7 +38,10 @@ export function createFaultyCloud(cloud: SyncCloud): FaultyCloud {
     currentInterceptor = interceptor;
   }
 
-  function interceptByName(name: RequestName, handle: (send: () => Promise<unknown>, index: number) => Promise<unknown>) {
+  function interceptByName(
+    name: RequestName,
+    handle: (send: () => Promise<unknown>, index: number) => Promise<unknown>,
+  ) {
     let matchCount = 0;
     interceptRequests((requestName, send) => (requestName === name ? handle(send, matchCount++) : send()));
   }

@@ -1,3 +1,4 @@
+import type { FirebaseProject } from '../firebase/clients';
 import type { Connectivity, Services } from '../services';
 
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
@@ -5,6 +6,7 @@ import NetInfo from '@react-native-community/netinfo';
 import BootSplash from 'react-native-bootsplash';
 import { trigger } from 'react-native-haptic-feedback';
 
+import { createLazyCloud } from '../cloud';
 import { phoneFiles } from './phoneFiles';
 import { phoneNotifications } from './phoneNotifications';
 
@@ -14,7 +16,8 @@ function createConnectivity(): Connectivity {
   return { subscribe: (listener) => NetInfo.addEventListener((state) => listener(state.isConnected !== false)) };
 }
 
-export function createPhoneServices(): Services {
+/** With a null `project`, the app is complete except for sync and AI briefings. */
+export function createPhoneServices(project: FirebaseProject | null): Services {
   return {
     // The default export is the legacy store, whose batch write is not atomic on iOS.
     storage: createAsyncStorage('journal'),
@@ -22,7 +25,7 @@ export function createPhoneServices(): Services {
     notifications: phoneNotifications,
     files: phoneFiles,
     connectivity: createConnectivity(),
-    cloud: null,
+    cloud: project && createLazyCloud(async () => (await import('./phoneCloud')).createPhoneCloud(project)),
     haptics: { playImpact: () => trigger('impactLight'), playSelection: () => trigger('selection') },
     splashScreen: { hide: () => BootSplash.hide({ fade: true }) },
   };
