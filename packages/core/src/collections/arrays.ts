@@ -16,6 +16,10 @@ export function groupBy<Item, Key>(items: readonly Item[], getKey: (item: Item) 
   return groups;
 }
 
+export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
+  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+}
+
 /** Binary search: the index of the first item whose key is at least `minKey`, or the length if there is none. */
 export function findLowerBound<Item>(
   sortedItems: readonly Item[],

@@ -10,6 +10,11 @@ export function convertToRupees(paise: number): number {
   return paise / 100;
 }
 
+/** For averages, whose paise carry no information. */
+export function roundToRupee(paise: number): number {
+  return Math.round(paise / 100) * 100;
+}
+
 export function convertToBasisPoints(percent: number): number {
   return Math.round(percent * 100);
 }

@@ -1,6 +1,8 @@
 import type { ChargeSegment } from './chargeRates';
 import type { BrokerPlan } from './schema';
 
+import { formatAmount } from '../currency/format';
+
 /** The brokerage of one executed order: `percent` of its value, from `minPaise` to `maxPaise`, or else `maxPaise`. */
 interface BrokerageRule {
   maxPaise: number;
@@ -40,10 +42,22 @@ export const BROKER_LABELS: Record<BrokerPlan['broker'], string> = {
   custom: 'Custom plan',
 };
 
+/** The plan of the broker whose label is `brokerName`, as stored on an imported trade; null if it has no tariff. */
+export function findBrokerPlan(brokerName: string | null): BrokerPlan | null {
+  const broker = (Object.keys(TARIFFS) as (keyof typeof TARIFFS)[]).find((id) => BROKER_LABELS[id] === brokerName);
+  return broker ? { broker } : null;
+}
+
 export function getTariff(plan: BrokerPlan): Tariff {
   if (plan.broker !== 'custom') return TARIFFS[plan.broker];
   const rule = { maxPaise: plan.brokeragePerOrder };
   return { delivery: rule, intraday: rule, futures: rule, options: rule, dpCharge: plan.dpCharge };
+}
+
+/** "Free", "₹20" or "0.03%, up to ₹20". */
+export function formatBrokerageRule({ maxPaise, percent, minPaise }: BrokerageRule): string {
+  if (percent === undefined) return maxPaise === 0 ? 'Free' : formatAmount(maxPaise);
+  return `${percent}%, ${minPaise ? formatAmount(minPaise) : 'up'} to ${formatAmount(maxPaise)}`;
 }
 
 /** Unrounded paise. */

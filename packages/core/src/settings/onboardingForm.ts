@@ -1,22 +1,19 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import { DEFAULT_LIMITS, rulesFormSchema } from '../discipline/rules';
 import { percentField, timeOfDayField } from '../forms/fields';
-import { brokerPlanSchema } from '../marketData/schema';
 import { formatMinuteOfDay } from '../time/format';
 import { serializeTimeOfDay } from '../time/timeOfDay';
+import { brokerFormSchema, createBrokerInput } from './brokerForm';
 import { DEFAULT_SETTINGS } from './schema';
 
 export const onboardingFormSchema = rulesFormSchema
   .pick({ dailyTradeLimit: true, revengeWindowMin: true })
-  .extend({
-    defaultAllocPct: percentField,
-    reminderTime: timeOfDayField.transform(serializeTimeOfDay),
-    broker: z.string(),
-  })
-  .transform(({ dailyTradeLimit, revengeWindowMin, broker, ...settings }) => ({
+  .extend({ defaultAllocPct: percentField, reminderTime: timeOfDayField.transform(serializeTimeOfDay) })
+  .and(brokerFormSchema)
+  .transform(({ dailyTradeLimit, revengeWindowMin, ...settings }) => ({
     limits: { ...DEFAULT_LIMITS, dailyTradeLimit, revengeWindowMin },
-    settings: { ...settings, brokerPlan: broker === 'none' ? null : brokerPlanSchema.parse({ broker }) },
+    settings,
   }));
 
 export type OnboardingValues = z.output<typeof onboardingFormSchema>;
@@ -26,5 +23,5 @@ export const ONBOARDING_DEFAULTS: z.input<typeof onboardingFormSchema> = {
   revengeWindowMin: String(DEFAULT_LIMITS.revengeWindowMin),
   defaultAllocPct: String(DEFAULT_SETTINGS.defaultAllocPct),
   reminderTime: formatMinuteOfDay(timeOfDayField.parse(DEFAULT_SETTINGS.reminderTime)),
-  broker: 'none',
+  ...createBrokerInput(DEFAULT_SETTINGS.brokerPlan),
 };

@@ -1,8 +1,6 @@
 import type { Contract, InstrumentType, Side } from './schema';
 
-import moment from 'moment';
-
-const MONTH_CODES = moment.monthsShort().map((name) => name.toUpperCase());
+import { MONTH_CODES } from '../time/dateParts';
 
 export const INSTRUMENT_LABELS: Record<InstrumentType, string> = {
   index_option: 'Index option',
