@@ -19,3 +19,8 @@ export const briefingSchema = baseRecordSchema.extend({
 });
 
 export type BriefingContent = z.infer<typeof briefingContentSchema>;
+
+export interface Briefing extends BriefingContent {
+  date: string;
+  source: 'ai' | 'local';
+}
