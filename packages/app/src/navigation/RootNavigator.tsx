@@ -6,16 +6,20 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useAtomValue } from 'jotai';
 
 import { backupScreens } from '../features/backup/screens';
+import { disciplineScreens } from '../features/discipline/screens';
 import { expenseScreens } from '../features/expenses/screens';
 import { goalScreens } from '../features/goals/screens';
 import { healthScreens } from '../features/health/screens';
 import { insightScreens } from '../features/insights/screens';
+import { journalScreens } from '../features/journal/screens';
 import { netWorthScreens } from '../features/netWorth/screens';
 import { onboardingScreens } from '../features/onboarding/screens';
 import { reportScreens } from '../features/reports/screens';
 import { settingsScreens } from '../features/settings/screens';
 import { syncScreens } from '../features/sync/screens';
 import { tradebookImportScreens } from '../features/tradebookImport/screens';
+import { tradeDetailScreens } from '../features/tradeDetail/screens';
+import { tradeFormScreens } from '../features/tradeForm/screens';
 import { isOnboardedAtom } from '../state/collections';
 import { useTheme } from '../theme/useTheme';
 import { MainTabs } from './MainTabs';
@@ -37,15 +41,19 @@ const RootStack = createNativeStackNavigator({
       screens: {
         Main: MainTabs,
         ...backupScreens,
+        ...disciplineScreens,
         ...expenseScreens,
         ...goalScreens,
         ...healthScreens,
         ...insightScreens,
+        ...journalScreens,
         ...netWorthScreens,
         ...reportScreens,
         ...settingsScreens,
         ...syncScreens,
         ...tradebookImportScreens,
+        ...tradeDetailScreens,
+        ...tradeFormScreens,
       },
     },
   },

@@ -1,19 +1,51 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { LineChart } from '../charts/render/LineChart';
-import { Screen, ScreenContent } from '../ui/Screen';
+import { useNavigation } from '@react-navigation/native';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Search from 'lucide-react-native/icons/search';
+import { useState } from 'react';
 
-const POINTS = [0, -300, 500, 1200, 900].map((y, index) => ({ x: 20800 + index, y: y * 100 }));
+import { CalendarView } from '../features/calendar/CalendarView';
+import { DisciplineView } from '../features/discipline/DisciplineView';
+import { JournalView } from '../features/journal/JournalView';
+import { StatsView } from '../features/stats/StatsView';
+import { IconButton } from '../ui/IconButton';
+import { createOptions } from '../ui/options';
+import { Screen } from '../ui/Screen';
+import { TabStrip } from '../ui/TabStrip';
 
-export function TradesTab({
-  route,
-}: StaticScreenProps<{ segment: 'journal' | 'stats' | 'calendar' | 'discipline' } | undefined>): ReactNode {
+const SEGMENT_LABELS = { journal: 'Journal', stats: 'Stats', calendar: 'Calendar', discipline: 'Discipline' };
+const SEGMENT_OPTIONS = createOptions(SEGMENT_LABELS);
+
+type TradesTabParams = { segment: keyof typeof SEGMENT_LABELS } | undefined;
+
+export function TradesTab({ route }: StaticScreenProps<TradesTabParams>): ReactNode {
+  const navigation = useNavigation();
+  const [isSearching, setIsSearching] = useState(false);
+  const segment = route.params?.segment ?? 'journal';
+
+  function showSegment(nextSegment: keyof typeof SEGMENT_LABELS, shouldSearch = false): void {
+    navigation.navigate('Main', { screen: 'Trades', params: { segment: nextSegment } });
+    setIsSearching(shouldSearch);
+  }
+
   return (
-    <Screen kind="tab" title="Trades">
-      <ScreenContent>
-        <LineChart summary={route.params?.segment ?? ''} points={POINTS} />
-      </ScreenContent>
+    <Screen
+      kind="tab"
+      title="Trades"
+      actions={
+        <>
+          <IconButton icon={Search} label="Search" onPress={() => showSegment('journal', true)} />
+          <IconButton icon={FileUp} label="Import trades" onPress={() => navigation.navigate('Import')} />
+        </>
+      }
+    >
+      <TabStrip options={SEGMENT_OPTIONS} value={segment} onChange={showSegment} />
+      {segment === 'journal' && <JournalView isSearching={isSearching} onCloseSearch={() => setIsSearching(false)} />}
+      {segment === 'stats' && <StatsView />}
+      {segment === 'calendar' && <CalendarView />}
+      {segment === 'discipline' && <DisciplineView />}
     </Screen>
   );
 }

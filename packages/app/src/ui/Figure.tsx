@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 import type { ColorName } from '../theme/themes';
 
+import { Children } from 'react';
+
 import { useAmountMask } from './amountMask';
 import { FittedText } from './FittedText';
 import { Column, Row } from './layout';
 import { Text } from './Text';
+import { useIsCompact } from './useIsCompact';
 
 interface FigureProps {
   label: string;
@@ -30,6 +33,18 @@ export function Figure({ label, value, color, caption }: FigureProps): ReactNode
       </FittedText>
       {caption ? <Text variant="caption">{caption}</Text> : null}
     </Column>
+  );
+}
+
+/** Figures in three columns, or two on a compact screen. */
+export function FigureGrid({ children }: { children: ReactNode }): ReactNode {
+  const columnCount = useIsCompact() ? 2 : 3;
+  return (
+    <Row wrap gap={0} align="flex-end" style={{ rowGap: 12, marginRight: -6 }}>
+      {Children.map(children, (figure) => (
+        <Row style={{ width: `${Math.floor(100 / columnCount)}%`, paddingRight: 6 }}>{figure}</Row>
+      ))}
+    </Row>
   );
 }
 

@@ -78,10 +78,14 @@ export function ScreenContent({ children, hasAddButton }: { children: ReactNode;
   );
 }
 
-export function ScreenFooter({ children }: { children: ReactNode }): ReactNode {
+export function ScreenFooter({ children, isAboveTabBar }: { children: ReactNode; isAboveTabBar?: boolean }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  return <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.gap }]}>{children}</View>;
+  return (
+    <View style={[styles.footer, { paddingBottom: (isAboveTabBar ? 0 : insets.bottom) + SPACING.gap }]}>
+      {children}
+    </View>
+  );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

@@ -1,1 +1,4 @@
-export const insightScreens = {};
+import { BriefingHistoryScreen } from './BriefingHistoryScreen';
+import { InsightsScreen } from './InsightsScreen';
+
+export const insightScreens = { Insights: InsightsScreen, BriefingHistory: BriefingHistoryScreen };

@@ -8,8 +8,9 @@ import { useRecordStore, useServices } from '../../state/store';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { FigureRow } from '../../ui/Figure';
+import { BrokerFields } from '../../ui/form/BrokerFields';
 import { FormLayout } from '../../ui/form/FormLayout';
-import { SelectField } from '../../ui/form/SelectField';
+import { DAILY_TRADE_LIMIT_FIELD, REVENGE_WINDOW_FIELD } from '../../ui/form/ruleFieldProps';
 import { TextField } from '../../ui/form/TextField';
 import { TimeField } from '../../ui/form/TimeField';
 import { useSaveForm } from '../../ui/form/useSaveForm';
@@ -35,22 +36,8 @@ export function SetupScreen(): ReactNode {
       <Card>
         <FigureRow label="Base currency" value="Indian rupee (₹)" />
       </Card>
-      <TextField
-        control={control}
-        name="dailyTradeLimit"
-        label="Daily trade limit"
-        inputMode="numeric"
-        trailing="trades"
-        hint="Every trade past this number is flagged as overtrading."
-      />
-      <TextField
-        control={control}
-        name="revengeWindowMin"
-        label="Revenge window"
-        inputMode="numeric"
-        trailing="minutes"
-        hint="A trade entered this soon after a loss is flagged."
-      />
+      <TextField control={control} {...DAILY_TRADE_LIMIT_FIELD} />
+      <TextField control={control} {...REVENGE_WINDOW_FIELD} />
       <TextField
         control={control}
         name="defaultAllocPct"
@@ -60,16 +47,7 @@ export function SetupScreen(): ReactNode {
         hint="Suggested when you add a goal."
       />
       <TimeField control={control} name="reminderTime" label="Daily reminder" hint="A nudge to review your rules." />
-      <SelectField
-        control={control}
-        name="broker"
-        label="Broker (optional)"
-        options={[
-          { value: 'none', label: 'Not now' },
-          { value: 'zerodha', label: 'Zerodha' },
-        ]}
-        hint="Lets Niyam estimate brokerage and taxes on each trade."
-      />
+      <BrokerFields control={control} />
       <Text variant="caption">You can change any of these later in Settings.</Text>
     </FormLayout>
   );

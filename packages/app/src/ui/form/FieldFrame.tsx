@@ -26,23 +26,29 @@ interface FieldFrameProps {
   children: ReactNode;
 }
 
+export function FieldMessage({ error, hint }: Pick<FieldFrameProps, 'error' | 'hint'>): ReactNode {
+  const styles = useStyles();
+  const message = error ?? hint;
+  if (!message) return null;
+  return (
+    <Text
+      variant="caption"
+      role={error ? 'alert' : undefined}
+      color={error ? 'loss' : undefined}
+      style={styles.message}
+    >
+      {message}
+    </Text>
+  );
+}
+
 /** A field's filled box, with its error or hint below. */
 export function FieldFrame({ error, hint, fill, isFocused, children }: FieldFrameProps): ReactNode {
   const styles = useStyles();
-  const message = error ?? hint;
   return (
     <Column gap={4} fill={fill}>
       <View style={[styles.box, isFocused && styles.focused, error !== undefined && styles.invalid]}>{children}</View>
-      {message ? (
-        <Text
-          variant="caption"
-          role={error ? 'alert' : undefined}
-          color={error ? 'loss' : undefined}
-          style={styles.message}
-        >
-          {message}
-        </Text>
-      ) : null}
+      <FieldMessage error={error} hint={hint} />
     </Column>
   );
 }

@@ -30,6 +30,10 @@ type InputOptions = Pick<
 >;
 
 export interface TextFieldProps<Values extends FieldValues> extends FieldProps<Values>, InputOptions {
+  /** Shown instead of `label`, as in "Charges · estimated". A screen reader announces it as the field's hint. */
+  visibleLabel?: string;
+  /** A control inside the field, on the left. It centres the text. */
+  leading?: ReactNode;
   /** A unit or a control inside the field, on the right. */
   trailing?: ReactNode;
   /** Replaces the keyboard's Next key with Done. */
@@ -42,6 +46,8 @@ export function TextField<Values extends FieldValues>({
   control,
   name,
   label,
+  visibleLabel,
+  leading,
   hint,
   fill,
   trailing,
@@ -59,6 +65,7 @@ export function TextField<Values extends FieldValues>({
     fieldState,
   } = useController({ control, name });
   const [isFocused, setIsFocused] = useState(false);
+  const textAlign = leading === undefined ? undefined : 'center';
   const inputRef = useRef<NativeTextInput>(null);
   // The form focuses its first invalid field, which scrolls that field's error into view.
   useImperativeHandle(registerInput, () => ({ focus: () => inputRef.current?.focus() }), []);
@@ -77,13 +84,24 @@ export function TextField<Values extends FieldValues>({
   return (
     <FieldFrame error={fieldState.error?.message} hint={hint} fill={fill} isFocused={isFocused}>
       <Row gap={0}>
-        <Pressable accessible={false} tabIndex={-1} onPress={() => inputRef.current?.focus()} style={styles.content}>
-          <Text variant="caption" aria-hidden>
-            {label}
+        {leading}
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={() => inputRef.current?.focus()}
+          style={[
+            styles.content,
+            leading !== undefined && styles.afterLeading,
+            trailing !== undefined && styles.beforeTrailing,
+          ]}
+        >
+          <Text variant="caption" align={textAlign} aria-hidden>
+            {visibleLabel ?? label}
           </Text>
           <TextInput
             ref={inputRef}
             accessibilityLabel={label}
+            accessibilityHint={visibleLabel}
             value={field.value}
             onChangeText={handleChangeText}
             onFocus={() => setIsFocused(true)}
@@ -96,7 +114,11 @@ export function TextField<Values extends FieldValues>({
             placeholder={placeholder && maskText(placeholder)}
             placeholderTextColor={colors.textMuted}
             underlineStyle={styles.underline}
-            style={[styles.input, !inputOptions.multiline && { height: TEXT_STYLES.value.lineHeight * fontScale }]}
+            style={[
+              styles.input,
+              { textAlign },
+              !inputOptions.multiline && { height: TEXT_STYLES.value.lineHeight * fontScale },
+            ]}
             contentStyle={inputOptions.multiline ? styles.multilineText : styles.text}
             {...inputOptions}
           />
@@ -115,6 +137,8 @@ export function TextField<Values extends FieldValues>({
 
 const styles = StyleSheet.create({
   content: { flex: 1, ...FIELD_PADDING },
+  afterLeading: { paddingLeft: 0 },
+  beforeTrailing: { paddingRight: 0 },
   input: { paddingHorizontal: 0, backgroundColor: 'transparent' },
   underline: { display: 'none' },
   text: { fontFamily: FONTS.semiBold, paddingTop: 0, paddingBottom: 0 },

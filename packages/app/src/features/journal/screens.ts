@@ -1,0 +1,4 @@
+import { DayTradesScreen } from './DayTradesScreen';
+import { SubsetTradesScreen } from './SubsetTradesScreen';
+
+export const journalScreens = { DayTrades: DayTradesScreen, SubsetTrades: SubsetTradesScreen };

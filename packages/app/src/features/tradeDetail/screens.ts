@@ -1,0 +1,3 @@
+import { TradeDetailScreen } from './TradeDetailScreen';
+
+export const tradeDetailScreens = { TradeDetail: TradeDetailScreen };

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import type { Flag } from '@niyam/core/discipline/flags';
+import type { TradeFormInput } from '@niyam/core/trades/form/tradeFormSchema';
+import type { Position } from '@niyam/core/trades/positions';
+import type { Trade } from '@niyam/core/trades/schema';
+import type { TradeFormSectionProps } from './tradeForm';
+
+import { useAtomValue } from 'jotai';
+import { createContext, use } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { getStopLossHint } from '@niyam/core/trades/form/tradeHints';
+import { previewPosition, previewTrade } from '@niyam/core/trades/form/tradePreview';
+
+import { disciplineRulesAtom } from '../../state/collections';
+import { positionIndexAtom } from '../../state/positions';
+import { tradeEditContextAtom } from '../../state/tradeEditing';
+import { FieldRow } from '../../ui/form/FieldRow';
+import { TextField } from '../../ui/form/TextField';
+import { FlagBanner } from '../../ui/trades/FlagBanner';
+import { ChargesField } from './ChargesField';
+import { OutcomeRow } from './OutcomeRow';
+
+interface Preview {
+  input: TradeFormInput;
+  trade: Trade;
+  position: Position;
+  flags: Flag[];
+}
+
+const PreviewContext = createContext<Preview | null>(null);
+
+interface TradePreviewProviderProps extends TradeFormSectionProps {
+  editedTrade: Trade | undefined;
+  otherLegs: readonly Trade[];
+  children: ReactNode;
+}
+
+/** Computes what saving would give. A keystroke renders only the components that read this context. */
+export function TradePreviewProvider({ form, editedTrade, otherLegs, children }: TradePreviewProviderProps): ReactNode {
+  const input = useWatch({ control: form.control }) as TradeFormInput;
+  const trade = previewTrade(input, editedTrade, useAtomValue(tradeEditContextAtom));
+  const outcome = previewPosition(trade, otherLegs, useAtomValue(positionIndexAtom), useAtomValue(disciplineRulesAtom));
+  return <PreviewContext value={{ input, trade, ...outcome }}>{children}</PreviewContext>;
+}
+
+function usePreview(): Preview {
+  return use(PreviewContext)!;
+}
+
+export function FlagNotices({ cause }: { cause: 'entry' | 'exit' }): ReactNode {
+  const flags = usePreview().flags.filter((flag) => (flag.type === 'stoploss') === (cause === 'exit'));
+  return flags.map((flag) => <FlagBanner key={flag.type} flag={flag} />);
+}
+
+export function RiskFields({ form: { control } }: TradeFormSectionProps): ReactNode {
+  const { input, trade } = usePreview();
+  return (
+    <FieldRow>
+      <TextField
+        control={control}
+        name="stopLoss"
+        label="Stop-loss"
+        inputMode="decimal"
+        hint={getStopLossHint(input.side, input.entryPrice, input.stopLoss)}
+      />
+      <ChargesField control={control} name="typedCharges" charges={trade} />
+    </FieldRow>
+  );
+}
+
+export function PreviewOutcome(): ReactNode {
+  const { trade, position } = usePreview();
+  return <OutcomeRow trade={trade} position={position} />;
+}

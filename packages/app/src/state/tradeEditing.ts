@@ -1,0 +1,34 @@
+import type { Getter } from 'jotai';
+import type { Transaction } from '@niyam/core/storage/transaction';
+import type { TradeEditContext } from '@niyam/core/trades/applyTradeEdit';
+import type { Trade } from '@niyam/core/trades/schema';
+
+import { atom, useAtomValue, useSetAtom } from 'jotai';
+
+import { findLotSize } from '@niyam/core/trades/lotSize';
+
+import { currentMinuteAtom } from './clock';
+import { settingsAtom } from './collections';
+import { activeAllocationsAtom } from './goals';
+import { recordStoreAtom } from './store';
+
+type TradeAction = (transaction: Transaction, context: TradeEditContext) => Trade;
+
+function getEditContext(get: Getter, nowMs: number): TradeEditContext {
+  return { nowMs, brokerPlan: get(settingsAtom).brokerPlan, allocations: get(activeAllocationsAtom) };
+}
+
+export const tradeEditContextAtom = atom((get) => getEditContext(get, get(currentMinuteAtom)));
+
+// The context is read inside the queue, so a goal that the previous save achieved receives nothing from this one.
+const runTradeTransactionAtom = atom(null, (get, _set, action: TradeAction) =>
+  get(recordStoreAtom).runTransaction((transaction) => action(transaction, getEditContext(get, transaction.nowMs))),
+);
+
+export function useTradeTransaction(): (action: TradeAction) => Promise<Trade> {
+  return useSetAtom(runTradeTransactionAtom);
+}
+
+export function useLotSize(contract: Parameters<typeof findLotSize>[0]): number | null {
+  return findLotSize(contract, useAtomValue(settingsAtom).stockLotSizes);
+}
