@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { baseRecordSchema, dateSchema, nameSchema, notesSchema } from '../records/fields';
 
 export const HEALTH_LIMITS = { water: 30, steps: 100_000 };
+export const MAX_WORKOUT_MINUTES = 24 * 60;
 
 /** Its id is `{date}_{metric}`: one record a metric, so that two devices do not overwrite each other's entry. */
 export const healthEntrySchema = baseRecordSchema
@@ -16,10 +17,7 @@ export const healthEntrySchema = baseRecordSchema
 export const gymSessionSchema = baseRecordSchema.extend({
   date: dateSchema,
   workout: nameSchema,
-  minutes: z
-    .int()
-    .min(1)
-    .max(24 * 60),
+  minutes: z.int().min(1).max(MAX_WORKOUT_MINUTES),
   notes: notesSchema,
 });
 
