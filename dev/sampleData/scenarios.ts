@@ -3,6 +3,10 @@ import type { Transaction } from '@niyam/core/storage/transaction';
 import { DEFAULT_LIMITS } from '@niyam/core/discipline/rules';
 import { completeOnboarding } from '@niyam/core/settings/actions';
 
+import { addSampleExpenses } from './sampleExpenses';
+import { addSampleGoals } from './sampleGoals';
+import { addSampleHealth } from './sampleHealth';
+import { addSampleNetWorth } from './sampleNetWorth';
 import { addSampleTrades } from './sampleTrades';
 
 /** The journals that the preview and the tests start from. */
@@ -14,7 +18,10 @@ export const SCENARIOS = {
   /** A year of use. */
   sample(transaction) {
     completeOnboarding(transaction, DEFAULT_LIMITS, { brokerPlan: { broker: 'zerodha' } });
-    addSampleTrades(transaction, []);
+    addSampleTrades(transaction, addSampleGoals(transaction));
+    addSampleExpenses(transaction);
+    addSampleNetWorth(transaction);
+    addSampleHealth(transaction);
   },
 } satisfies Record<string, (transaction: Transaction) => void>;
 

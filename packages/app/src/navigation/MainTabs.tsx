@@ -4,9 +4,14 @@ import type { LucideIcon } from 'lucide-react-native';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import ChartCandlestick from 'lucide-react-native/icons/chart-candlestick';
 import House from 'lucide-react-native/icons/house';
+import Target from 'lucide-react-native/icons/target';
+import Wallet from 'lucide-react-native/icons/wallet';
 
+import { GoalAchievedDialog } from '../features/goals/GoalAchievedDialog';
+import { GoalsScreen } from '../features/goals/GoalsScreen';
 import { HomeScreen } from '../features/home/HomeScreen';
 import { Icon } from '../ui/Icon';
+import { MoneyTab } from './MoneyTab';
 import { TabBar } from './TabBar';
 import { TradesTab } from './TradesTab';
 
@@ -19,8 +24,16 @@ function createTabOptions(icon: LucideIcon): BottomTabNavigationOptions {
 export const MainTabs = createBottomTabNavigator({
   screenOptions: { headerShown: false, freezeOnBlur: true },
   tabBar: (props) => <TabBar {...props} />,
+  layout: ({ children }) => (
+    <>
+      {children}
+      <GoalAchievedDialog />
+    </>
+  ),
   screens: {
     Home: { screen: HomeScreen, options: createTabOptions(House) },
     Trades: { screen: TradesTab, options: createTabOptions(ChartCandlestick) },
+    Goals: { screen: GoalsScreen, options: createTabOptions(Target) },
+    Money: { screen: MoneyTab, options: createTabOptions(Wallet) },
   },
 });

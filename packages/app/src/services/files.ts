@@ -1,4 +1,5 @@
 export interface PickedFile {
+  /** For display only: a phone's picker does not always reveal the real name. */
   name: string;
   /** Known before reading, so that an oversized file is refused at once. */
   sizeBytes: number;

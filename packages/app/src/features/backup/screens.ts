@@ -1,1 +1,3 @@
-export const backupScreens = {};
+import { RestoreScreen } from './RestoreScreen';
+
+export const backupScreens = { Restore: RestoreScreen };

@@ -50,6 +50,7 @@ export function WelcomeScreen(): ReactNode {
       footer={
         <ScreenFooter>
           <Button label="Get started" onPress={() => navigation.navigate('Setup')} />
+          <Button label="Restore a backup" variant="secondary" onPress={() => navigation.navigate('Restore')} />
         </ScreenFooter>
       }
     >

@@ -17,6 +17,12 @@ async function createTemporaryPath(name: string): Promise<string> {
   return path;
 }
 
+/** iOS returns an opaque bookmark, and many Android providers an opaque id. Neither ends in a file extension. */
+function getFileName(uri: string): string {
+  const lastSegment = decodeURIComponent(uri).replace(/.*[/:]/, '');
+  return /\.\w+$/.test(lastSegment) ? lastSegment : 'Selected file';
+}
+
 async function pickFile(): Promise<PickedFile | null> {
   const [uri] = await fs.pickFile();
   if (!uri) return null;
@@ -24,7 +30,7 @@ async function pickFile(): Promise<PickedFile | null> {
   const path = await createTemporaryPath('picked');
   await fs.copyFile(uri, path);
   return {
-    name: decodeURIComponent(uri).replace(/.*[/:]/, ''),
+    name: getFileName(uri),
     sizeBytes: (await fs.stat(path)).size,
     readText: () => fs.readFile(path, 'utf8'),
     readBytes: () => fs.readFile(path, 'base64').then(toByteArray),

@@ -6,19 +6,22 @@ import { Linking } from 'react-native';
 
 const REMINDER_ID = 'daily-reminder';
 
-function convertToPermission({ authorizationStatus }: NotificationSettings): NotificationPermission {
+async function resolvePermission({ authorizationStatus }: NotificationSettings): Promise<NotificationPermission> {
   if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return 'undetermined';
-  return authorizationStatus === AuthorizationStatus.DENIED ? 'denied' : 'granted';
+  if (authorizationStatus === AuthorizationStatus.DENIED) return 'denied';
+  // Android lets the user block one channel while the app stays authorized.
+  return (await notifee.isChannelBlocked(REMINDER_ID)) ? 'denied' : 'granted';
 }
 
 async function scheduleDailyReminder({ firstTimeMs, title, body }: DailyReminder): Promise<void> {
-  const channelId = await notifee.createChannel({ id: REMINDER_ID, name: 'Daily reminder' });
+  const channelId = await notifee.createChannel({ id: REMINDER_ID, name: 'Daily reminder', sound: 'default' });
   await notifee.createTriggerNotification(
     {
       id: REMINDER_ID,
       title,
       body,
       android: { channelId, smallIcon: 'ic_notification', pressAction: { id: 'default' } },
+      ios: { sound: 'default' },
     },
     {
       type: TriggerType.TIMESTAMP,
@@ -31,8 +34,8 @@ async function scheduleDailyReminder({ firstTimeMs, title, body }: DailyReminder
 }
 
 export const phoneNotifications: Notifications = {
-  getPermission: () => notifee.getNotificationSettings().then(convertToPermission),
-  requestPermission: () => notifee.requestPermission().then(convertToPermission),
+  getPermission: () => notifee.getNotificationSettings().then(resolvePermission),
+  requestPermission: () => notifee.requestPermission().then(resolvePermission),
   scheduleDailyReminder,
   cancelDailyReminder: () => notifee.cancelNotification(REMINDER_ID),
   openSystemSettings: () => Linking.openSettings(),

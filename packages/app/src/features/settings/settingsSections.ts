@@ -1,0 +1,69 @@
+import type { ComponentType } from 'react';
+import type { DisciplineLimits } from '@niyam/core/discipline/schema';
+import type { Settings } from '@niyam/core/settings/schema';
+import type { DeviceState } from '@niyam/core/storage/deviceState';
+import type { ListRowProps } from '../../ui/ListRow';
+
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Bell from 'lucide-react-native/icons/bell';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Info from 'lucide-react-native/icons/info';
+import Percent from 'lucide-react-native/icons/percent';
+import Tags from 'lucide-react-native/icons/tags';
+
+import { formatCount } from '@niyam/core/currency/format';
+import { formatReminderTime } from '@niyam/core/settings/reminder';
+
+import { AiConsentRow, EraseRow, ExportRow, ThemeRow } from './actionRows';
+
+type Routes = ReactNavigation.RootParamList;
+type RouteWithoutParams = { [Name in keyof Routes]: Routes[Name] extends undefined ? Name : never }[keyof Routes];
+
+/** A row that opens a screen. */
+export interface LinkRow extends Pick<ListRowProps, 'title' | 'icon' | 'iconColor'> {
+  route: RouteWithoutParams;
+  formatSubtitle?: (values: Settings & DisciplineLimits & DeviceState) => string;
+}
+
+export const SETTINGS_SECTIONS: { title: string; rows: (LinkRow | ComponentType)[] }[] = [
+  {
+    title: 'Trading',
+    rows: [
+      {
+        title: 'Daily reminder',
+        icon: Bell,
+        iconColor: 'warning',
+        route: 'ReminderForm',
+        formatSubtitle: ({ reminderEnabled, reminderTime }) =>
+          reminderEnabled ? formatReminderTime(reminderTime) : 'Off',
+      },
+    ],
+  },
+  {
+    title: 'Goals, money and health',
+    rows: [
+      {
+        title: 'Default allocation',
+        icon: Percent,
+        iconColor: 'profit',
+        route: 'DefaultAllocationForm',
+        formatSubtitle: ({ defaultAllocPct }) => `${defaultAllocPct}% of each win for a new goal`,
+      },
+      { title: 'Expense categories', icon: Tags, iconColor: 'chartTertiary', route: 'Categories' },
+      {
+        title: 'Health targets',
+        icon: HeartPulse,
+        iconColor: 'long',
+        route: 'HealthTargetsForm',
+        formatSubtitle: ({ waterTarget, stepsTarget }) =>
+          `${formatCount(waterTarget, 'glass', 'glasses')} · ${formatCount(stepsTarget, 'step')}`,
+      },
+    ],
+  },
+  {
+    title: 'Your data',
+    rows: [ExportRow, { title: 'Restore a backup', icon: ArchiveRestore, iconColor: 'profit', route: 'Restore' }],
+  },
+  { title: 'Privacy', rows: [AiConsentRow, EraseRow] },
+  { title: 'App', rows: [ThemeRow, { title: 'About Niyam', icon: Info, iconColor: 'text', route: 'About' }] },
+];
