@@ -59,11 +59,16 @@ function listChargeableParts({ instrumentType }: Contract, fills: readonly Fill[
   return fills.map((fill) => ({ fill, segment, value: fill.value }));
 }
 
+/** When a file has no order ids, the fills of one second are taken as one order. */
+function getOrderKey({ id, orderId, origin, at, hasTime }: Fill): string | number {
+  return orderId ?? (origin && hasTime ? at : id);
+}
+
 /** Partial fills of one order pay brokerage once. A worthless expiry pays none. */
 function calculateBrokerage(parts: readonly ChargeablePart[], tariff: Tariff): number {
   const orders = groupBy(
     parts.filter((part) => part.value > 0),
-    ({ fill }) => `${getDayNumber(fill.at)} ${fill.side} ${fill.orderId ?? fill.id}`,
+    ({ fill }) => `${getDayNumber(fill.at)} ${fill.side} ${getOrderKey(fill)}`,
   );
   return sumBy([...orders.values()], (orderParts) =>
     calculateOrderBrokerage(

@@ -1,1 +1,3 @@
-export const reportScreens = {};
+import { FinancialYearReportScreen } from './FinancialYearReportScreen';
+
+export const reportScreens = { FinancialYearReport: FinancialYearReportScreen };

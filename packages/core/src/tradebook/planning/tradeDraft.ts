@@ -1,0 +1,98 @@
+import type { BrokerPlan } from '../../marketData/schema';
+import type { Draft } from '../../records/fields';
+import type { Allocation, Contract, Fill, Trade } from '../../trades/schema';
+import type { Successor } from './successors';
+
+import { sumBy } from '../../collections/arrays';
+import { formatInteger } from '../../currency/format';
+import { MAX_AMOUNT_PAISE, MAX_FILL_COUNT, MAX_NOTES_LENGTH, MAX_TAG_COUNT } from '../../limits';
+import { BROKER_LABELS } from '../../marketData/brokers';
+import { estimateCharges, sumCharges } from '../../marketData/charges';
+import { brokerPlanSchema } from '../../marketData/schema';
+import { calculateTradeFigures } from '../../trades/fills';
+
+export type TradeDraft = Draft<Trade>;
+
+type Charges = Pick<Trade, 'charges' | 'chargesSource' | 'chargeBreakdown'>;
+
+export interface DraftContext {
+  broker: Trade['broker'];
+  brokerPlan: BrokerPlan | null;
+  /** For a trade that closes for the first time. */
+  allocations: Allocation[];
+}
+
+/** The tariff of the broker named `brokerLabel`, or else the user's own plan. */
+export function findBrokerPlan(brokerLabel: Trade['broker'], userPlan: BrokerPlan | null): BrokerPlan | null {
+  const broker = Object.entries(BROKER_LABELS).find(([, label]) => label === brokerLabel)?.[0];
+  return brokerPlanSchema.safeParse({ broker }).data ?? userPlan;
+}
+
+/** The file's charges, plus an estimate for the fills that have none. */
+function calculateCharges(contract: Contract, fills: readonly Fill[], plan: BrokerPlan | null): Charges {
+  const fileCharges = sumBy(fills, (fill) => fill.origin?.charges ?? 0);
+  const unchargedFills = fills.filter((fill) => typeof fill.origin?.charges !== 'number');
+  const hasFileCharges = unchargedFills.length < fills.length;
+  if (!plan || (hasFileCharges && unchargedFills.every((fill) => fill.value === 0))) {
+    return { charges: fileCharges, chargesSource: hasFileCharges ? 'imported' : null, chargeBreakdown: null };
+  }
+  const estimate = estimateCharges(contract, unchargedFills, plan);
+  return {
+    charges: fileCharges + sumCharges(estimate),
+    chargesSource: 'estimated',
+    chargeBreakdown: hasFileCharges ? null : estimate,
+  };
+}
+
+function resolveAllocations(
+  predecessors: readonly Trade[],
+  isClosed: boolean,
+  context: DraftContext,
+): Trade['allocations'] {
+  const keptAllocations = predecessors.find((trade) => trade.allocations?.length)?.allocations;
+  if (keptAllocations || !isClosed) return keptAllocations ?? null;
+  return predecessors.some((trade) => trade.allocations) ? [] : context.allocations;
+}
+
+/** Names the limit that the trade exceeds, for the user. */
+export function findExceededLimit({ fills, notes, tags, charges }: TradeDraft): string | null {
+  if (fills.length > MAX_FILL_COUNT) return `${formatInteger(MAX_FILL_COUNT)} fills`;
+  if (notes.length > MAX_NOTES_LENGTH) return `${formatInteger(MAX_NOTES_LENGTH)} characters of notes`;
+  if (tags.length > MAX_TAG_COUNT) return `${MAX_TAG_COUNT} tags`;
+  return charges > MAX_AMOUNT_PAISE ? '1,000 crore rupees of charges' : null;
+}
+
+/** Builds the trade of `fills`, with everything that the user entered on its `predecessors`. */
+export function buildTradeDraft(
+  fileContract: Contract,
+  { fills, predecessors }: Successor,
+  context: DraftContext,
+): TradeDraft {
+  const [firstFill] = fills;
+  const storedTrade = predecessors.find((trade) => trade.id === firstFill.id);
+  const contract = storedTrade ?? fileContract;
+  const { charges, chargesSource, chargeBreakdown } =
+    storedTrade?.chargesSource === 'typed' ? storedTrade : calculateCharges(contract, fills, context.brokerPlan);
+  const figures = calculateTradeFigures(fills, charges);
+  return {
+    id: firstFill.id,
+    underlying: contract.underlying,
+    instrumentType: contract.instrumentType,
+    optionType: contract.optionType,
+    strike: contract.strike,
+    expiry: contract.expiry,
+    charges,
+    chargesSource,
+    chargeBreakdown,
+    fills,
+    broker: context.broker,
+    // It orders trades that have equal times, so it must be the same on every device.
+    createdAt: firstFill.at + (firstFill.origin?.sequence ?? 0),
+    notes: [...new Set(predecessors.map((trade) => trade.notes))].filter(Boolean).join('\n\n'),
+    tags: [...new Set(predecessors.flatMap((trade) => trade.tags))],
+    stopLoss: predecessors.find((trade) => trade.stopLoss !== null)?.stopLoss ?? null,
+    spreadId: predecessors.find((trade) => trade.spreadId !== null)?.spreadId ?? null,
+    allocations: resolveAllocations(predecessors, figures.status === 'closed', context),
+    ...figures,
+  };
+}

@@ -1,0 +1,41 @@
+import type { ProgressReporter } from '../progress';
+import type { Table } from './table';
+
+import { UserFacingError } from '../../errors';
+import { scaleProgress } from '../progress';
+import { parseCsvTable } from './csvTable';
+import { createFileTypeError, createLimitError, MEGABYTE } from './table';
+
+const MAX_FILE_MEGABYTES = 25;
+const ZIP_SIGNATURE = 'PK\x03\x04';
+/** Starts an XLS file and an encrypted XLSX file. */
+const COMPOUND_FILE_SIGNATURE = '\xd0\xcf\x11\xe0';
+const PDF_SIGNATURE = '%PDF';
+
+export interface TradebookFile {
+  sizeBytes: number;
+  readText: () => Promise<string>;
+  readBytes: () => Promise<Uint8Array>;
+}
+
+/** The type comes from the content, because a file picked on Android may have no name. */
+export async function readTables(file: TradebookFile, reportProgress: ProgressReporter): Promise<Table[]> {
+  if (file.sizeBytes > MAX_FILE_MEGABYTES * MEGABYTE) throw createLimitError(`${MAX_FILE_MEGABYTES} MB`);
+  if (file.sizeBytes === 0) throw new UserFacingError('This file is empty. Download your tradebook again.');
+  const bytes = await file.readBytes();
+  const signature = String.fromCharCode(...bytes.subarray(0, 4));
+
+  // The workbook modules are large, so they load on first use.
+  if (signature === ZIP_SIGNATURE) {
+    const { checkZipLimits } = await import('./zipLimits');
+    await checkZipLimits(bytes, scaleProgress(reportProgress, 0, 0.2));
+  }
+  if (signature === ZIP_SIGNATURE || signature === COMPOUND_FILE_SIGNATURE) {
+    const { parseWorkbookTables } = await import('./workbookTables');
+    return parseWorkbookTables(bytes, scaleProgress(reportProgress, 0.9, 1));
+  }
+
+  const text = await file.readText().catch(() => Promise.reject(createFileTypeError()));
+  if (signature === PDF_SIGNATURE || text.includes('\0')) throw createFileTypeError();
+  return [await parseCsvTable(text, reportProgress)];
+}
