@@ -8,8 +8,7 @@ import { DAY_MS } from '@niyam/core/time/ist';
 import { initializeAdminApp } from '@niyam/dev/emulators/adminApp';
 import { EMULATORS, formatAddress, PROJECT_ID } from '@niyam/dev/emulators/config';
 import { createNodeCloud, createUniqueCredentials } from '@niyam/dev/emulators/nodeCloud';
-
-import { openEmulatorDevicePair } from './emulatorDevices';
+import { openEmulatorDevicePair } from '@niyam/dev/testing/emulatorDevices';
 
 const SENT_EMAILS_URL = `http://${formatAddress(EMULATORS.auth)}/emulator/v1/projects/${PROJECT_ID}/oobCodes`;
 

@@ -7,8 +7,7 @@ import { COLLECTION_NAMES } from '@niyam/core/records/collections';
 import { syncInOrder } from '@niyam/core/testing/testDevice';
 import { buildFill, buildTrade } from '@niyam/core/testing/tradeBuilders';
 import { SCENARIOS } from '@niyam/dev/sampleData/scenarios';
-
-import { openEmulatorDevicePair } from './emulatorDevices';
+import { openEmulatorDevicePair } from '@niyam/dev/testing/emulatorDevices';
 
 /** `ownerId` is left out, because only the cloud's copy of a record saved before the first sync has it. */
 function getRecordsByPath({ store }: TestDevice) {

@@ -11,6 +11,9 @@ import { createSyncRun } from './syncRun';
 export type SyncActivity = { phase: 'idle' | 'deleting' } | { phase: 'failed'; error: unknown } | SyncProgress;
 
 export interface SyncController {
+  getActivity: () => SyncActivity;
+  /** Calls `listener` when the activity changes. Returns the unsubscribe function. */
+  subscribe: (listener: () => void) => () => void;
   /** Joins the running sync, if any. Never rejects: a failure is reported as an activity. */
   syncNow: () => Promise<void>;
   createAccount: (credentials: Credentials) => Promise<void>;
@@ -22,19 +25,22 @@ export interface SyncController {
 }
 
 /** Runs one sync at a time. It makes no call to `cloud` until the user signs in. */
-export function createSyncController(
-  store: RecordStore,
-  cloud: SyncCloud,
-  onActivity: (activity: SyncActivity) => void,
-): SyncController {
+export function createSyncController(store: RecordStore, cloud: SyncCloud): SyncController {
+  const listeners = new Set<() => void>();
+  let currentActivity: SyncActivity = { phase: 'idle' };
   let activeSync: { run: SyncRun; completion: Promise<void> } | null = null;
   let isDeleting = false;
   let wasSignedIn = store.getDeviceState().account !== null;
 
+  function setActivity(activity: SyncActivity): void {
+    currentActivity = activity;
+    for (const listener of listeners) listener();
+  }
+
   function stopSync(activity: SyncActivity): void {
     activeSync?.run.cancel();
     activeSync = null;
-    onActivity(activity);
+    setActivity(activity);
   }
 
   /** Pausing, signing out and erasing are all commits, so this one listener stops the sync for each of them. */
@@ -88,7 +94,7 @@ export function createSyncController(
     const uid = getSyncUid(store.getDeviceState());
     if (uid === null || isDeleting) return;
     if (!activeSync) {
-      const run = createSyncRun({ uid, store, remote: cloud, onProgress: onActivity });
+      const run = createSyncRun({ uid, store, remote: cloud, onProgress: setActivity });
       activeSync = { run, completion: runSync(run) };
     }
     return activeSync.completion;
@@ -110,12 +116,17 @@ export function createSyncController(
       await eraseLocalData();
     } finally {
       isDeleting = false;
-      onActivity({ phase: 'idle' });
+      setActivity({ phase: 'idle' });
     }
   }
 
   store.subscribe(handleCommit);
   return {
+    getActivity: () => currentActivity,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
     syncNow,
     createAccount: (credentials) => storeAccount(cloud.createAccount(credentials)),
     signIn: (credentials) => storeAccount(cloud.signIn(credentials)),

@@ -20,7 +20,9 @@ const EXPENSE_FIELDS = { categoryId: 'fuel', date: TEST_DATE, note: '', recurrin
 export async function openTestDevice(server: SyncCloud, storage?: MemoryStorage) {
   const { store, ...testStore } = await openTestStore(storage);
   const cloud = createFaultyCloud(server);
+  const controller = createSyncController(store, cloud);
   const activities: SyncActivity[] = [];
+  controller.subscribe(() => activities.push(controller.getActivity()));
 
   function saveExpenses(amountsById: Record<string, number>) {
     return store.runTransaction((transaction) => {
@@ -32,7 +34,7 @@ export async function openTestDevice(server: SyncCloud, storage?: MemoryStorage)
 
   return {
     ...testStore,
-    ...createSyncController(store, cloud, (activity) => activities.push(activity)),
+    ...controller,
     store,
     cloud,
     activities,

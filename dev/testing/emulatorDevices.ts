@@ -1,5 +1,6 @@
 import { openTestDevice } from '@niyam/core/testing/testDevice';
-import { createNodeCloud, createUniqueCredentials } from '@niyam/dev/emulators/nodeCloud';
+
+import { createNodeCloud, createUniqueCredentials } from '../emulators/nodeCloud';
 
 /** Two devices signed in to one new account on the emulators. Neither has synced. */
 export async function openEmulatorDevicePair() {

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+
+import { useAtomValue } from 'jotai';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+
+import { hasAccountMismatch } from '@niyam/core/sync/session';
+
+import { deviceStateAtom } from '../../state/collections';
+import { useServices } from '../../state/store';
+import { EmptyState } from '../../ui/EmptyState';
+import { Screen } from '../../ui/Screen';
+import { AccountMismatch } from './AccountMismatch';
+import { SignedInContent } from './SignedInContent';
+import { SignedOutContent, SignedOutFooter } from './SignedOutContent';
+
+export function SyncScreen(): ReactNode {
+  const { cloud } = useServices();
+  const deviceState = useAtomValue(deviceStateAtom);
+  const { account, sessionEndReason } = deviceState;
+
+  if (!cloud) {
+    return (
+      <Screen title="Sync">
+        <EmptyState
+          icon={CloudOff}
+          iconColor="textMuted"
+          title="Sync is unavailable"
+          hint="This version of Niyam keeps everything on your phone. To move to another one, export a backup from Settings."
+        />
+      </Screen>
+    );
+  }
+  if (!account) {
+    return (
+      <Screen title="Sync" footer={<SignedOutFooter />}>
+        <SignedOutContent sessionEndReason={sessionEndReason} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen title="Sync">
+      {hasAccountMismatch(deviceState) ? (
+        <AccountMismatch email={account.email} />
+      ) : (
+        <SignedInContent email={account.email} />
+      )}
+    </Screen>
+  );
+}
