@@ -4,6 +4,7 @@ import type { SyncRun } from './syncRun';
 
 import { refreshTodaySnapshot } from '../netWorth/snapshots';
 import { COLLECTION_NAMES } from '../records/collections';
+import { repairImportedTrades } from '../tradebook/repair';
 import { mergeChanges, parseDocument } from './merge';
 
 const PAGE_SIZE = 400;
@@ -15,10 +16,12 @@ export async function pullChanges(run: SyncRun, revision: number): Promise<void>
   const afterRevision = run.store.getDeviceState().syncCursor;
   const bufferedChanges: RecordChange[] = [];
   let recordCount = 0;
+  let hasPulledTrades = false;
 
   async function storePage(collection: CollectionName, page: RemoteDocument[]): Promise<void> {
     bufferedChanges.push(...page.map((document) => parseDocument(collection, document)));
     recordCount += page.length;
+    if (collection === 'trades' && page.length > 0) hasPulledTrades = true;
     run.reportProgress({ phase: 'pulling', recordCount });
     if (bufferedChanges.length < MAX_BUFFERED_RECORD_COUNT) return;
     const changes = bufferedChanges.splice(0);
@@ -37,6 +40,7 @@ export async function pullChanges(run: SyncRun, revision: number): Promise<void>
   await Promise.all(COLLECTION_NAMES.map(pullCollection));
   await run.store.runTransaction((transaction) => {
     mergeChanges(transaction, bufferedChanges);
+    if (hasPulledTrades) repairImportedTrades(transaction);
     refreshTodaySnapshot(transaction);
     transaction.updateDeviceState({ syncCursor: revision });
   });

@@ -4,8 +4,10 @@ import { describe, expect, it } from 'vitest';
 
 import { refreshTodaySnapshot } from '../netWorth/snapshots';
 import { getSettings } from '../settings/actions';
+import { importTradebook } from '../testing/importTradebook';
 import { openDevicePair, syncInOrder } from '../testing/testDevice';
 import { parseIstTime, TEST_DATE } from '../testing/time';
+import { buildZerodhaCsv, buildZerodhaRow } from '../testing/tradebookFixtures';
 
 function saveAsset(device: TestDevice, id: string, value: number) {
   return device.store.runTransaction((transaction) => {
@@ -77,6 +79,16 @@ describe('merging', () => {
     await syncInOrder(deviceA, deviceB, deviceA);
 
     expect(deviceA.store.getRecord('netWorthSnapshots', TEST_DATE)?.total).toBe(500);
+  });
+
+  it('counts a fill once when two devices import overlapping tradebooks offline', async () => {
+    const { deviceA, deviceB } = await openDevicePair();
+    const sharedRow = buildZerodhaRow('buy', 75, 100, '11 10:00');
+    await importTradebook(deviceA.store, buildZerodhaCsv(buildZerodhaRow('buy', 75, 90, '08 10:00'), sharedRow));
+    await importTradebook(deviceB.store, buildZerodhaCsv(sharedRow));
+    await syncInOrder(deviceA, deviceB, deviceA);
+
+    for (const { store } of [deviceA, deviceB]) expect(store.getRecords('trades')).toMatchObject([{ qty: 150 }]);
   });
 
   it('sends everything again after the database is restored to an earlier state', async () => {

@@ -6,6 +6,7 @@ import type { ListRowProps } from '../../ui/ListRow';
 
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Bell from 'lucide-react-native/icons/bell';
+import CloudSync from 'lucide-react-native/icons/cloud-sync';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Info from 'lucide-react-native/icons/info';
 import Percent from 'lucide-react-native/icons/percent';
@@ -62,7 +63,17 @@ export const SETTINGS_SECTIONS: { title: string; rows: (LinkRow | ComponentType)
   },
   {
     title: 'Your data',
-    rows: [ExportRow, { title: 'Restore a backup', icon: ArchiveRestore, iconColor: 'profit', route: 'Restore' }],
+    rows: [
+      {
+        title: 'Sync',
+        icon: CloudSync,
+        iconColor: 'accent',
+        route: 'Sync',
+        formatSubtitle: ({ account }) => account?.email ?? 'Not signed in',
+      },
+      ExportRow,
+      { title: 'Restore a backup', icon: ArchiveRestore, iconColor: 'profit', route: 'Restore' },
+    ],
   },
   { title: 'Privacy', rows: [AiConsentRow, EraseRow] },
   { title: 'App', rows: [ThemeRow, { title: 'About Niyam', icon: Info, iconColor: 'text', route: 'About' }] },
