@@ -16,11 +16,7 @@ export function createBriefingRequest(flagIndex: FlagIndex, date: string, instal
   const flagCounts = { overtrading: 0, revenge: 0, stoploss: 0, dailyloss: 0 };
   for (const flag of flags) flagCounts[flag.type]++;
 
-  const observations = listObservations(flagIndex.positionIndex, null, {
-    gymSessions: [],
-    healthEntries: [],
-    waterTarget: 0,
-  });
+  const observations = listObservations(flagIndex.positionIndex, null);
   const total = summarizeSample(observations);
   const topTags = calculateBreakdown(observations, 'tag')
     .sort((left, right) => right.positionCount - left.positionCount)

@@ -5,7 +5,6 @@ import type { ClosedPosition } from '../trades/positions';
 import type { Trade } from '../trades/schema';
 
 import {
-  convertDateToDayNumber,
   convertDayNumberToDate,
   DAY_MS,
   getDayNumber,
@@ -80,7 +79,7 @@ function createEntryDayFactory({ gymSessions, healthEntries, waterTarget }: Habi
 export function listObservations(
   { positions, closedPositions }: PositionIndex,
   range: DateRange | null,
-  habits: HabitLog,
+  habits: HabitLog = { gymSessions: [], healthEntries: [], waterTarget: 0 },
 ): Observation[] {
   const createEntryDay = createEntryDayFactory(habits);
   const rangeStartMs = range ? getIstTimeMs(range.startDate) : -Infinity;

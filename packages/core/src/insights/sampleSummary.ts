@@ -51,8 +51,9 @@ export function calculateWelchPValue(left: SampleSummary, right: SampleSummary):
   const tSquared = (calculateMeanPnl(left) - calculateMeanPnl(right)) ** 2 / variance;
   const degreesOfFreedom =
     variance ** 2 / (leftVariance ** 2 / (left.positionCount - 1) + rightVariance ** 2 / (right.positionCount - 1));
-  // simple-statistics has no t distribution, so t is converted to a normal score that slightly overstates the p-value.
-  const zScore = Math.sqrt((degreesOfFreedom - 0.5) * Math.log1p(tSquared / degreesOfFreedom));
+  // simple-statistics has no t distribution, so t is converted to a normal score with Wallace's approximation.
+  const correction = (8 * degreesOfFreedom + 1) / (8 * degreesOfFreedom + 3);
+  const zScore = correction * Math.sqrt(degreesOfFreedom * Math.log1p(tSquared / degreesOfFreedom));
   return 1 - errorFunction(zScore / Math.SQRT2);
 }
 
