@@ -85,7 +85,7 @@ async function inspectFiles(): Promise<void> {
 }
 
 inspectFiles().catch((error: Error) => {
-  console.error(error.message);
-  if (error instanceof AmbiguousDateError) console.error('Pass --date-order dayFirst or --date-order monthFirst.');
+  const hint = error instanceof AmbiguousDateError ? ' Pass --date-order dayFirst or monthFirst.' : '';
+  console.error(error.message + hint);
   process.exitCode = error instanceof UserFacingError ? REFUSED_EXIT_CODE : 1;
 });

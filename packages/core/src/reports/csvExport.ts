@@ -6,6 +6,7 @@ import Papa from 'papaparse';
 
 import { compareStrings } from '../collections/arrays';
 import { convertToRupees } from '../currency/paise';
+import { createCategoryLookup } from '../expenses/categories';
 import { getIstDate, getIstTimeMs, getMinuteOfDay } from '../time/ist';
 import { serializeTimeOfDay } from '../time/timeOfDay';
 import { formatContract, INSTRUMENT_LABELS, SIDE_LABELS } from '../trades/contract';
@@ -77,13 +78,13 @@ export function serializeExpensesCsv(
   financialYear: number,
 ): string {
   const isInYear = createYearFilter(financialYear);
-  const categoryNames = new Map(categories.map(({ id, name }) => [id, name]));
+  const getCategory = createCategoryLookup(categories);
   const yearExpenses = expenses.filter((expense) => isInYear(getIstTimeMs(expense.date)));
   return serializeCsv(
     yearExpenses.sort((left, right) => compareStrings(left.date, right.date)),
     {
       Date: (expense) => expense.date,
-      Category: (expense) => categoryNames.get(expense.categoryId) ?? 'Other',
+      Category: (expense) => getCategory(expense.categoryId).name,
       Amount: (expense) => convertToRupees(expense.amount),
       Recurring: (expense) => (expense.recurring ? 'Yes' : 'No'),
       Note: (expense) => expense.note,

@@ -58,7 +58,9 @@ export function convertCsvToXlsx(...csvTexts: string[]): Uint8Array {
     );
     utils.book_append_sheet(workbook, utils.aoa_to_sheet(typedRows, { dense: true }));
   }
-  return new Uint8Array(write(workbook, { type: 'array', bookType: 'xlsx', compression: true }) as ArrayBuffer);
+  return new Uint8Array(
+    write(workbook, { type: 'array', bookType: 'xlsx', compression: true, bookSST: true }) as ArrayBuffer,
+  );
 }
 
 /** A Zerodha tradebook of `rowCount` / 2 round trips, 50 a day, in 10 contracts a week. */

@@ -49,7 +49,9 @@ function mergeParts(parts: FillGroup): Fill {
     value: sumBy(parts, (part) => part.value),
     origin: { ...origin, charges },
   };
-  return fill.qty > origin.rowQty ? splitFill(fill, origin.rowQty)[0] : fill;
+  // Two parts that are each smaller than the row are one split, whose quantities the user may have edited.
+  const hasCopies = parts.length > 2 || parts.some((part) => part.qty === origin.rowQty);
+  return hasCopies && fill.qty > origin.rowQty ? splitFill(fill, origin.rowQty)[0] : fill;
 }
 
 /** Joins the parts of each split fill, and drops the copies of a fill that two devices put into different trades. */

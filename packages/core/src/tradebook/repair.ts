@@ -2,14 +2,13 @@ import type { Transaction } from '../storage/transaction';
 import type { Fill, Trade } from '../trades/schema';
 
 import { sumBy } from '../collections/arrays';
-import { getSettings } from '../settings/actions';
 import { compareByEntry } from '../trades/positions';
 import { calculateNetQuantity, matchFills, mergeFillParts } from './matchFills';
 import { groupByContractKey } from './planning/journalIndex';
 import { listProvisionalFills, removeExcess } from './planning/provisionalFills';
 import { isOpeningAnswerFill } from './planning/questions';
 import { listSuccessors } from './planning/successors';
-import { buildTradeDraft, findBrokerPlan, findExceededLimit } from './planning/tradeDraft';
+import { buildTradeDraft, createDraftContext, findExceededLimit } from './planning/tradeDraft';
 
 function sumQuantity(fills: readonly Fill[]): number {
   return sumBy(fills, (fill) => fill.qty);
@@ -31,8 +30,7 @@ function repairContract(transaction: Transaction, trades: readonly [Trade, ...Tr
   );
   const successors = listSuccessors(trades, matchFills([...importedFills, ...keptFills]));
 
-  const broker = trades[0].broker;
-  const context = { broker, brokerPlan: findBrokerPlan(broker, getSettings(transaction).brokerPlan), allocations: [] };
+  const context = createDraftContext(transaction, trades[0].broker, []);
   const drafts = successors.map((successor) => buildTradeDraft(trades[0], successor, context));
   // A record past a limit would fail validation on every other device.
   if (drafts.some(findExceededLimit)) return;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { DateOrder } from '@niyam/core/tradebook/reading/dateCells';
-import type { AmbiguousDateError } from '@niyam/core/tradebook/reading/dateOrder';
+import type { AmbiguousDate } from '@niyam/core/tradebook/reading/dateOrder';
 
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 
@@ -12,22 +12,22 @@ import { EmptyState } from '../../ui/EmptyState';
 import { ImportLayout } from './ImportLayout';
 
 interface DateOrderQuestionProps {
-  error: AmbiguousDateError;
+  example: AmbiguousDate;
   onChoose: (order: DateOrder) => void;
 }
 
-export function DateOrderQuestion({ error, onChoose }: DateOrderQuestionProps): ReactNode {
+export function DateOrderQuestion({ example, onChoose }: DateOrderQuestionProps): ReactNode {
   return (
     <ImportLayout>
       <EmptyState
         icon={CalendarSearch}
-        title={`Which day is ${error.dateText}?`}
+        title={`Which day is ${example.dateText}?`}
         hint="The dates in this file can be read either way. Your answer applies to all of them."
       >
         {DATE_ORDERS.map((order) => (
           <Button
             key={order}
-            label={formatDate(error.datesByOrder[order], 'D MMMM YYYY')}
+            label={formatDate(example.datesByOrder[order], 'D MMMM YYYY')}
             variant="secondary"
             onPress={() => onChoose(order)}
           />

@@ -27,8 +27,13 @@ interface ImportResultProps {
 
 export function ImportResult({ totals, onPickFile, onUndone }: ImportResultProps): ReactNode {
   const navigation = useNavigation();
+
+  function showStats(): void {
+    navigation.navigate('Main', { screen: 'Trades', params: { segment: 'stats' } }, { pop: true });
+  }
+
   return (
-    <ImportLayout footer={<Button label="Done" onPress={() => navigation.goBack()} />}>
+    <ImportLayout footer={<Button label="See your stats" onPress={showStats} />}>
       <ScreenContent>
         <Column align="center" gap={16} style={styles.heading}>
           <IconBadge icon={CircleCheck} color="accent" size={64} />

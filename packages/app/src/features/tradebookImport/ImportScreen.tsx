@@ -39,7 +39,7 @@ export function ImportScreen(): ReactNode {
       return <ImportProgress title="Reading your file" progress={state.progress} onCancel={resetReader} />;
     case 'failed':
       if (state.error instanceof AmbiguousDateError)
-        return <DateOrderQuestion error={state.error} onChoose={parseAgain} />;
+        return <DateOrderQuestion example={state.error.example} onChoose={parseAgain} />;
       return <ImportFailure error={state.error} onPickFile={pickFile} onMapColumns={setColumnsToMap} />;
     case 'ready':
       return (

@@ -9,14 +9,13 @@ import type { TradeDraft } from './tradeDraft';
 
 import { sumBy } from '../../collections/arrays';
 import { UserFacingError } from '../../errors';
-import { getSettings } from '../../settings/actions';
 import { formatContract } from '../../trades/contract';
 import { CONTRACT_BATCH_SIZE, processInBatches, scaleProgress } from '../progress';
 import { buildJournalIndex } from './journalIndex';
 import { createDuplicateFinder } from './manualDuplicates';
 import { planContract } from './planContract';
 import { linkSpreads, suggestSpreads } from './spreads';
-import { buildTradeDraft, findBrokerPlan, findExceededLimit } from './tradeDraft';
+import { buildTradeDraft, createDraftContext, findExceededLimit } from './tradeDraft';
 
 export interface ImportPlan {
   /** The stored trades that the plan was made for. It is valid only while the store returns this array. */
@@ -53,9 +52,7 @@ export async function planImport(
 ): Promise<ImportPlan> {
   const baseTrades = reader.getRecords('trades');
   const index = buildJournalIndex(reader);
-  const { broker } = tradebook.format;
-  const brokerPlan = findBrokerPlan(broker, getSettings(reader).brokerPlan);
-  const context = { broker, brokerPlan, allocations: choices.allocations };
+  const context = createDraftContext(reader, tradebook.format.broker, choices.allocations);
 
   const contractPlans: ContractPlan[] = [];
   await processInBatches(

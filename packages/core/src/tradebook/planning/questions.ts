@@ -5,9 +5,10 @@ import { z } from 'zod';
 
 import { positiveAmountField } from '../../forms/fields';
 import { MAX_AMOUNT_PAISE, MAX_QUANTITY } from '../../limits';
-import { MARKET_OPEN_MINUTE, SETTLEMENT_MINUTE } from '../../marketData/tradingCalendar';
+import { MARKET_OPEN_MINUTE } from '../../marketData/tradingCalendar';
 import { DAY_MS, getIstDate, getIstTimeMs } from '../../time/ist';
 import { isOption } from '../../trades/contract';
+import { getSettlementTimeMs } from '../../trades/manualFills';
 import { createFillId } from '../fillIds';
 import { calculateNetQuantity } from '../matchFills';
 
@@ -82,8 +83,8 @@ export function createAnswerFill(question: Question, answer: Answer): Fill | nul
   if (answer.type === 'stillOpen' || answer.type === 'leaveOut') return null;
   const { contractKey, contract, netQty, lastFillAt, fillCount } = question;
   const isOpening = answer.type === 'openedEarlier';
-  const settlementAt = contract.expiry ? getIstTimeMs(contract.expiry, SETTLEMENT_MINUTE) : lastFillAt;
-  const at = isOpening ? getIstTimeMs(answer.date, MARKET_OPEN_MINUTE) : Math.max(settlementAt, lastFillAt);
+  const settlementAt = contract.expiry ? getSettlementTimeMs(contract.expiry, lastFillAt) : lastFillAt;
+  const at = isOpening ? getIstTimeMs(answer.date, MARKET_OPEN_MINUTE) : settlementAt;
   const qty = Math.abs(netQty);
   return {
     // `fillCount` distinguishes the answers that successive imports give for one contract.

@@ -1,35 +1,38 @@
 import type { BrokerPlan } from '../../marketData/schema';
 import type { Draft } from '../../records/fields';
+import type { JournalReader } from '../../storage/snapshot';
 import type { Allocation, Contract, Fill, Trade } from '../../trades/schema';
+import type { TradeCharges } from '../../trades/tradeCharges';
 import type { Successor } from './successors';
 
 import { sumBy } from '../../collections/arrays';
 import { formatInteger } from '../../currency/format';
 import { MAX_AMOUNT_PAISE, MAX_FILL_COUNT, MAX_NOTES_LENGTH, MAX_TAG_COUNT } from '../../limits';
-import { BROKER_LABELS } from '../../marketData/brokers';
+import { findBrokerPlan } from '../../marketData/brokers';
 import { estimateCharges, sumCharges } from '../../marketData/charges';
-import { brokerPlanSchema } from '../../marketData/schema';
+import { getSettings } from '../../settings/actions';
 import { calculateTradeFigures } from '../../trades/fills';
 
 export type TradeDraft = Draft<Trade>;
 
-type Charges = Pick<Trade, 'charges' | 'chargesSource' | 'chargeBreakdown'>;
-
-export interface DraftContext {
+interface DraftContext {
   broker: Trade['broker'];
   brokerPlan: BrokerPlan | null;
   /** For a trade that closes for the first time. */
   allocations: Allocation[];
 }
 
-/** The tariff of the broker named `brokerLabel`, or else the user's own plan. */
-export function findBrokerPlan(brokerLabel: Trade['broker'], userPlan: BrokerPlan | null): BrokerPlan | null {
-  const broker = Object.entries(BROKER_LABELS).find(([, label]) => label === brokerLabel)?.[0];
-  return brokerPlanSchema.safeParse({ broker }).data ?? userPlan;
+/** A broker without a known tariff is priced at the user's own plan. */
+export function createDraftContext(
+  reader: JournalReader,
+  broker: Trade['broker'],
+  allocations: Allocation[],
+): DraftContext {
+  return { broker, brokerPlan: findBrokerPlan(broker) ?? getSettings(reader).brokerPlan, allocations };
 }
 
 /** The file's charges, plus an estimate for the fills that have none. */
-function calculateCharges(contract: Contract, fills: readonly Fill[], plan: BrokerPlan | null): Charges {
+function calculateCharges(contract: Contract, fills: readonly Fill[], plan: BrokerPlan | null): TradeCharges {
   const fileCharges = sumBy(fills, (fill) => fill.origin?.charges ?? 0);
   const unchargedFills = fills.filter((fill) => typeof fill.origin?.charges !== 'number');
   const hasFileCharges = unchargedFills.length < fills.length;

@@ -4,7 +4,8 @@ import { UserFacingError } from '../../errors';
 
 const MAX_QUOTED_LENGTH = 40;
 const MAX_ID_LENGTH = 24;
-const NUMBER_PATTERN = /^(?:₹|rs\.?|inr)?\s*\+?((?:\d+|\d{1,3}(?:[,\s]\d{2,3})*[,\s]\d{3})(?:\.\d*)?|\.\d+)$/i;
+const NUMBER_PATTERN =
+  /^(?:₹|rs\.?|inr)?\s*\+?((?:\d+|\d{1,3}(?:[,\s]\d{2,3})*[,\s]\d{3})(?:\.\d*)?|\.\d+)(?:e([+-]?\d\d?))?$/i;
 /** Excludes an id that a spreadsheet has rounded to scientific notation, such as 2.2E+15. */
 const ID_PATTERN = /^(?:'|=")?0*([a-z0-9][\w-]*)(?:\.0+|")?$/i;
 
@@ -20,7 +21,7 @@ const SIDES_BY_TEXT = new Map<string, Fill['side']>([
 /** `expected` completes the sentence: "a quantity". */
 export function throwCellError(rowNumber: number, text: string, expected: string): never {
   const excerpt = text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text;
-  const actual = text === '' ? 'an empty cell' : `“${excerpt}”`;
+  const actual = text === '' ? 'an empty cell' : `“${excerpt.replace(/\s/g, ' ')}”`;
   throw new UserFacingError(
     `Row ${rowNumber} has ${actual} where ${expected} should be. Correct it, or download the file again.`,
   );
@@ -28,8 +29,8 @@ export function throwCellError(rowNumber: number, text: string, expected: string
 
 /** Parses an unsigned decimal with optional digit grouping, and shifts its point right by `exponent` places. */
 export function parseNumber(text: string, exponent = 0): number | null {
-  const digits = NUMBER_PATTERN.exec(text)?.[1];
-  return digits === undefined ? null : Number(`${digits.replace(/[,\s]/g, '')}e${exponent}`);
+  const match = NUMBER_PATTERN.exec(text);
+  return match && Number(`${match[1]!.replace(/[,\s]/g, '')}e${exponent + Number(match[2] ?? 0)}`);
 }
 
 /** Rounds half up. Shifting the point in the text avoids the error of multiplying by 100. */

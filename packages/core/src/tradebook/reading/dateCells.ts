@@ -9,6 +9,7 @@ export type DateOrder = (typeof DATE_ORDERS)[number];
 const DAY_SECONDS = 86_400;
 /** The spreadsheet serial number of 1970-01-01. */
 const EPOCH_SERIAL = 25_569;
+const SERIAL_OF_1904 = 1_462;
 const MAX_CELL_LENGTH = 60;
 
 const SERIAL_PATTERN = /^(?:([3-6]\d{4})|0)(\.\d+)?$/;
@@ -18,9 +19,12 @@ const WEEKDAY_PATTERN = /^(MON|TUE|WED|THU|FRI|SAT|SUN)[A-Z]*,? /;
 const COMPACT_DATE_PATTERN = /^(20\d\d)(\d\d)(\d\d)$/;
 
 /** Either part can be empty. */
-export function splitDateTime(text: string): { dateText: string; timeText: string } {
+export function splitDateTime(text: string, usesDate1904 = false): { dateText: string; timeText: string } {
   const serial = SERIAL_PATTERN.exec(text);
-  if (serial) return { dateText: serial[1] ?? '', timeText: serial[2] ?? '' };
+  if (serial) {
+    const dateText = serial[1] ? String(Number(serial[1]) + (usesDate1904 ? SERIAL_OF_1904 : 0)) : '';
+    return { dateText, timeText: serial[2] ?? '' };
+  }
   const separator = text.length > MAX_CELL_LENGTH ? null : TIME_START_PATTERN.exec(text);
   if (!separator) return { dateText: text, timeText: '' };
   return { dateText: text.slice(0, separator.index), timeText: text.slice(separator.index + separator[0].length) };

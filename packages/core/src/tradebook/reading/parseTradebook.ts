@@ -15,7 +15,7 @@ import { UserFacingError } from '../../errors';
 import { listMappedFormats, MAPPED_FORMAT_ID } from '../formats/columnMapping';
 import { KNOWN_FORMATS } from '../formats/knownFormats';
 import { CONTRACT_BATCH_SIZE, processInBatches, scaleProgress } from '../progress';
-import { AmbiguousDateError, resolveDateOrder } from './dateOrder';
+import { AmbiguousDateError, detectDateOrder } from './dateOrder';
 import { buildDayFills } from './dayFills';
 import { findLayout, listTableColumns } from './layout';
 import { createRowParser } from './rowParser';
@@ -92,8 +92,7 @@ async function parseRows(
   }
 
   const { format } = layouts[0];
-  const defaultDateOrder = dateOrder ?? (format.isDayFirst ? 'dayFirst' : undefined);
-  const parseRow = createRowParser(format.broker, resolveDateOrder(sourceRows, defaultDateOrder));
+  const parseRow = createRowParser(format.broker, dateOrder ?? detectDateOrder(sourceRows, format.isDayFirst));
   const rows: ParsedRow[] = [];
   await processInBatches(sourceRows, scaleProgress(reportProgress, 0.5, 1), (row) => rows.push(parseRow(row)));
   return { rows: sortOldestFirst(rows, format), skippedRows };

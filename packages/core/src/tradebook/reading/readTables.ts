@@ -25,14 +25,10 @@ export async function readTables(file: TradebookFile, reportProgress: ProgressRe
   const bytes = await file.readBytes();
   const signature = String.fromCharCode(...bytes.subarray(0, 4));
 
-  // The workbook modules are large, so they load on first use.
-  if (signature === ZIP_SIGNATURE) {
-    const { checkZipLimits } = await import('./zipLimits');
-    await checkZipLimits(bytes, scaleProgress(reportProgress, 0, 0.2));
-  }
   if (signature === ZIP_SIGNATURE || signature === COMPOUND_FILE_SIGNATURE) {
-    const { parseWorkbookTables } = await import('./workbookTables');
-    return parseWorkbookTables(bytes, scaleProgress(reportProgress, 0.9, 1));
+    // SheetJS is large, so it loads on first use.
+    const { parseXlsTables, parseXlsxTables } = await import('./workbookTables');
+    return signature === ZIP_SIGNATURE ? parseXlsxTables(bytes, reportProgress) : parseXlsTables(bytes);
   }
 
   const text = await file.readText().catch(() => Promise.reject(createFileTypeError()));

@@ -13,7 +13,7 @@ import {
 } from '../../marketData/symbols';
 import { parsePaise } from './cellValues';
 
-const DERIVATIVE_SEGMENT_PATTERN = /^([NB]?FO|F ?[&N] ?O|FUT|OPT|DERIV)/i;
+const DERIVATIVE_MARKET_PATTERN = /\b([NB]?FO|F ?[&N] ?O|FUT|OPT)|DERI?V/i;
 
 function parseOptionType(text: string): Contract['optionType'] {
   if (/\b(CE?|CALL)\b/i.test(text)) return 'CE';
@@ -40,7 +40,11 @@ export function readContract(row: TextRow, date: string, expiry: string | null):
 
   const name = normalizeSymbol(row.symbol);
   if (name.length > MAX_NAME_LENGTH || !/[A-Z]/.test(name) || hasDerivativeMarker(name)) return null;
-  if (expiry) return readContractColumns(name, row, expiry);
-  const isDerivative = isIndex(name) || DERIVATIVE_SEGMENT_PATTERN.test(row.segment) || parseOptionType(row.optionType);
+  // A company name can be an underlying only in a file that also says what kind of contract the row is.
+  if (expiry) return contract || isIndex(name) || row.optionType ? readContractColumns(name, row, expiry) : null;
+  const isDerivative =
+    isIndex(name) ||
+    DERIVATIVE_MARKET_PATTERN.test(`${row.exchange} ${row.segment}`) ||
+    parseOptionType(row.optionType);
   return isDerivative ? null : createStockContract(name);
 }

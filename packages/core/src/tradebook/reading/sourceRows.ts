@@ -52,15 +52,15 @@ export function extractSourceRow(row: TableRow, layout: Layout): SourceRow | Ski
   const skipReason = findSkipReason(fillTexts[0]!);
   if (skipReason) return skipReason;
 
-  const date = splitDateTime(text.date);
-  const time = splitDateTime(getOptionalText(text.time));
+  const date = splitDateTime(text.date, row.usesDate1904);
+  const time = splitDateTime(getOptionalText(text.time), row.usesDate1904);
   return {
     rowNumber: row.rowNumber,
     fillTexts,
     dateText: date.dateText,
     timeText: time.timeText || date.timeText,
     timestampDateText: time.dateText,
-    expiryText: splitDateTime(getOptionalText(text.expiry)).dateText,
+    expiryText: splitDateTime(getOptionalText(text.expiry), row.usesDate1904).dateText,
     chargeTexts: layout.chargeIndexes.map((index) => getOptionalText(row.cells[index])),
   };
 }

@@ -15,6 +15,8 @@ export interface TableRow {
   rowNumber: number;
   /** Trimmed. */
   cells: string[];
+  /** Set in a workbook whose date serial numbers count from 1904. */
+  usesDate1904?: boolean;
 }
 
 /** A CSV file or one sheet of a workbook, without its empty rows. */

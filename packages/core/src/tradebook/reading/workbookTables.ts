@@ -5,8 +5,10 @@ import type { Table } from './table';
 import { read } from '@e965/xlsx';
 
 import { UserFacingError } from '../../errors';
-import { processInBatches } from '../progress';
-import { appendRow, createFileTypeError, createRowLimitError, MAX_TABLE_ROW_COUNT } from './table';
+import { processInBatches, scaleProgress } from '../progress';
+import { createSlicePacker, listSlicesBySheet } from './sheetSlices';
+import { appendRow, createFileTypeError } from './table';
+import { readZipEntries } from './zipEntries';
 
 const MAX_COLUMN_COUNT = 200;
 
@@ -25,31 +27,41 @@ function getCellText(cell: CellObject | undefined): string {
   return cell?.t === 'e' ? '#ERROR' : String(cell?.v ?? '');
 }
 
-async function convertSheet(sheet: WorkSheet, reportProgress: ProgressReporter): Promise<Table> {
-  const rows = Object.entries((sheet['!data'] ?? []) as CellObject[][]);
-  if (rows.length > MAX_TABLE_ROW_COUNT) throw createRowLimitError();
-  const columnCount = rows.reduce((count, [, cells]) => Math.max(count, cells.length), 0);
-  const columnIndexes = [...Array(Math.min(columnCount, MAX_COLUMN_COUNT)).keys()];
-  const table: Table = [];
-  await processInBatches(rows, reportProgress, ([rowIndex, cells]) => {
-    const texts = columnIndexes.map((columnIndex) => getCellText(cells[columnIndex]));
-    appendRow(table, Number(rowIndex) + 1, texts);
-  });
+function appendSheetRows(table: Table, sheet: WorkSheet | undefined): Table {
+  // SheetJS omits a sheet that it cannot parse.
+  if (!sheet) throw createFileTypeError();
+  for (const [rowIndex, cells] of Object.entries((sheet['!data'] ?? []) as CellObject[][])) {
+    appendRow(table, Number(rowIndex) + 1, Array.from(cells.slice(0, MAX_COLUMN_COUNT), getCellText));
+  }
   return table;
 }
 
-export async function parseWorkbookTables(bytes: Uint8Array, reportProgress: ProgressReporter): Promise<Table[]> {
-  const { Sheets, SheetNames, Workbook } = readWorkbook(bytes);
-  if (Workbook?.WBProps?.date1904) {
-    throw new UserFacingError('This workbook uses Excel’s 1904 date system. Save it as CSV and import that.');
+/** Pads the rows: a sheet stores no trailing empty cells, whereas a short row of a CSV file is an error. */
+function completeRows(table: Table, usesDate1904 = false): Table {
+  const columnCount = table.reduce((count, { cells }) => Math.max(count, cells.length), 0);
+  for (const row of table) {
+    while (row.cells.length < columnCount) row.cells.push('');
+    row.usesDate1904 = usesDate1904;
   }
+  return table;
+}
 
-  const tables: Table[] = [];
-  for (const name of SheetNames) {
-    // SheetJS omits a sheet that it cannot parse.
-    const sheet = Sheets[name];
-    if (!sheet) throw createFileTypeError();
-    tables.push(await convertSheet(sheet, reportProgress));
-  }
-  return tables;
+/** Also refuses an encrypted XLSX file, which has the same container as XLS. */
+export function parseXlsTables(bytes: Uint8Array): Table[] {
+  const { Sheets, SheetNames, Workbook } = readWorkbook(bytes);
+  return SheetNames.map((name) => completeRows(appendSheetRows([], Sheets[name]), Workbook?.WBProps?.date1904));
+}
+
+export async function parseXlsxTables(bytes: Uint8Array, reportProgress: ProgressReporter): Promise<Table[]> {
+  const entries = await readZipEntries(bytes, scaleProgress(reportProgress, 0, 0.2));
+  const usesDate1904 = / date1904="(1|true)"/.test(entries.get('xl/workbook.xml') ?? '');
+  const sheets = listSlicesBySheet(entries).map((slices) => ({ slices, table: [] as Table }));
+  const packSlice = createSlicePacker(entries);
+  await processInBatches(
+    sheets.flatMap(({ slices, table }) => slices.map((slice) => ({ slice, table }))),
+    scaleProgress(reportProgress, 0.2, 1),
+    ({ slice, table }) => appendSheetRows(table, Object.values(readWorkbook(packSlice(slice)).Sheets)[0]),
+    1,
+  );
+  return sheets.map(({ table }) => completeRows(table, usesDate1904));
 }

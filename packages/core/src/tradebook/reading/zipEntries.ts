@@ -1,0 +1,87 @@
+import type { UnzipFile } from 'fflate';
+import type { ProgressReporter } from '../progress';
+
+import { strFromU8, Unzip, UnzipInflate, unzipSync } from 'fflate';
+
+import { UserFacingError } from '../../errors';
+import {
+  createFileTypeError,
+  createLimitError,
+  createRowLimitError,
+  EXCEL_ROW_COUNT,
+  MAX_TABLE_ROW_COUNT,
+  MEGABYTE,
+} from './table';
+
+const MAX_UNZIPPED_MEGABYTES = 100;
+/** Deflate expands at most about 1,000 times, so one chunk yields at most 8 MB. */
+const CHUNK_BYTES = 2 ** 13;
+const LAST_ROW_PATTERN = /<dimension ref="[A-Z]+\d+:[A-Z]+(\d+)"/;
+
+/** Each entry's content by path, with one character for each byte. */
+export type ZipEntries = Map<string, string>;
+
+export function checkUnzippedSize(byteCount: number): void {
+  if (byteCount > MAX_UNZIPPED_MEGABYTES * MEGABYTE) throw createLimitError(`${MAX_UNZIPPED_MEGABYTES} MB unzipped`);
+}
+
+function checkDeclaredRowCount(firstChunk: string): void {
+  const rowCount = Number(LAST_ROW_PATTERN.exec(firstChunk)?.[1]);
+  if (rowCount > MAX_TABLE_ROW_COUNT && rowCount !== EXCEL_ROW_COUNT) throw createRowLimitError();
+}
+
+function readDeclaredSizes(bytes: Uint8Array): Map<string, number> {
+  const sizesByPath = new Map<string, number>();
+  let totalSize = 0;
+  unzipSync(bytes, {
+    filter({ name, originalSize }) {
+      totalSize += originalSize;
+      checkUnzippedSize(totalSize);
+      sizesByPath.set(name, originalSize);
+      return false;
+    },
+  });
+  return sizesByPath;
+}
+
+/** A declared size can be false, so inflation stops as soon as it is exceeded. */
+function inflateEntry(file: UnzipFile, declaredSize: number, entries: ZipEntries): void {
+  const chunks: string[] = [];
+  let size = 0;
+  file.ondata = (error, bytes, isFinal): void => {
+    if (error) throw error;
+    size += bytes.length;
+    if (size > declaredSize || (isFinal && size < declaredSize)) throw createFileTypeError();
+    chunks.push(strFromU8(bytes, true));
+    if (size === bytes.length) checkDeclaredRowCount(chunks.join(''));
+    if (isFinal) entries.set(file.name, chunks.join(''));
+  };
+  file.start();
+}
+
+function convertZipErrors<Result>(readZip: () => Result): Result {
+  try {
+    return readZip();
+  } catch (error) {
+    throw error instanceof UserFacingError ? error : createFileTypeError();
+  }
+}
+
+/** Unzips a workbook in a stream, because SheetJS inflates in one call and without a bound. */
+export async function readZipEntries(bytes: Uint8Array, reportProgress: ProgressReporter): Promise<ZipEntries> {
+  const declaredSizes = convertZipErrors(() => readDeclaredSizes(bytes));
+  const entries: ZipEntries = new Map();
+  const unzip = new Unzip((file) => {
+    if (entries.has(file.name)) throw createFileTypeError();
+    inflateEntry(file, declaredSizes.get(file.name) ?? 0, entries);
+  });
+  unzip.register(UnzipInflate);
+
+  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
+    await reportProgress(offset / bytes.length);
+    const endOffset = offset + CHUNK_BYTES;
+    convertZipErrors(() => unzip.push(bytes.subarray(offset, endOffset), endOffset >= bytes.length));
+  }
+  if ([...declaredSizes].some(([path, size]) => size > 0 && !entries.has(path))) throw createFileTypeError();
+  return entries;
+}
