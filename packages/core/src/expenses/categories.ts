@@ -21,7 +21,7 @@ export interface CategoryShare {
 /** The returned function resolves a deleted category to "Other". */
 export function createCategoryLookup(categories: readonly Draft<ExpenseCategory>[]): CategoryLookup {
   const categoriesById = new Map(categories.map((category) => [category.id, category]));
-  return (categoryId) => categoriesById.get(categoryId) ?? OTHER_CATEGORY;
+  return (categoryId) => categoriesById.get(categoryId) ?? categoriesById.get(OTHER_CATEGORY.id) ?? OTHER_CATEGORY;
 }
 
 /** By name, with "Other" last. */
