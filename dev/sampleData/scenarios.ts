@@ -1,13 +1,23 @@
 import type { Transaction } from '@niyam/core/storage/transaction';
 
+import { buildFlagIndex } from '@niyam/core/discipline/flagIndex';
 import { DEFAULT_LIMITS } from '@niyam/core/discipline/rules';
 import { completeOnboarding } from '@niyam/core/settings/actions';
+import { getDayNumber } from '@niyam/core/time/ist';
+import { buildPositionIndex } from '@niyam/core/trades/positionIndex';
 
 import { addSampleExpenses } from './sampleExpenses';
 import { addSampleGoals } from './sampleGoals';
 import { addSampleHealth } from './sampleHealth';
 import { addSampleNetWorth } from './sampleNetWorth';
 import { addSampleTrades } from './sampleTrades';
+
+function acknowledgeEarlierFlags(transaction: Transaction): void {
+  const positionIndex = buildPositionIndex(transaction.getRecords('trades'));
+  for (const { id, dayNumber } of buildFlagIndex(positionIndex, transaction.getRecords('disciplineRules')).flags) {
+    if (dayNumber < getDayNumber(transaction.nowMs)) transaction.putRecord('flagAcknowledgements', { id });
+  }
+}
 
 /** The journals that the preview and the tests start from. */
 export const SCENARIOS = {
@@ -19,6 +29,7 @@ export const SCENARIOS = {
   sample(transaction) {
     completeOnboarding(transaction, DEFAULT_LIMITS, { brokerPlan: { broker: 'zerodha' } });
     addSampleTrades(transaction, addSampleGoals(transaction));
+    acknowledgeEarlierFlags(transaction);
     addSampleExpenses(transaction);
     addSampleNetWorth(transaction);
     addSampleHealth(transaction);

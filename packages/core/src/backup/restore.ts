@@ -6,6 +6,7 @@ import type { Backup } from './parseBackup';
 
 import { refreshTodaySnapshot } from '../netWorth/snapshots';
 import { COLLECTION_SCHEMAS } from '../records/collections';
+import { repairImportedTrades } from '../tradebook/repair';
 
 /** What a restore would do to one collection. */
 export interface CollectionPlan {
@@ -65,5 +66,6 @@ export function restoreBackup(transaction: Transaction, backup: Backup, { revive
     }
     if (revivesDeleted) revivable.forEach((record) => transaction.putRecord(collection, record));
   }
+  repairImportedTrades(transaction);
   refreshTodaySnapshot(transaction);
 }

@@ -1,6 +1,7 @@
 import type { Expense } from './schema';
 
 import { groupBy, sumBy } from '../collections/arrays';
+import { roundToRupee } from '../currency/paise';
 import { countDaysInMonth, getMonth, getMonthRange } from '../time/calendar';
 import { convertDateToDayNumber, convertDayNumberToDate } from '../time/ist';
 
@@ -37,7 +38,7 @@ export function calculateMonthSpending(monthExpenses: readonly Expense[], today:
 
   const dailyAverage = sumExpenses(pastExpenses.filter((expense) => !expense.recurring)) / elapsedDays;
   const remainingDays = countDaysInMonth(getMonth(today)) - elapsedDays;
-  return { spent, forecast: sumExpenses(monthExpenses) + Math.round((dailyAverage * remainingDays) / 100) * 100 };
+  return { spent, forecast: sumExpenses(monthExpenses) + roundToRupee(dailyAverage * remainingDays) };
 }
 
 /** The running total by day number, from the first day of the month of `lastDate` to `lastDate`. */

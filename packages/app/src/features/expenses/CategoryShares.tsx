@@ -8,9 +8,9 @@ import { StyleSheet, View } from 'react-native';
 import { formatAmount, formatPercent } from '@niyam/core/currency/format';
 import { calculateCategoryShares } from '@niyam/core/expenses/categories';
 
-import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
+import { MIN_TOUCH_SIZE } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
 import { Dialog } from '../../ui/dialog/Dialog';
-import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { SegmentBar } from '../../ui/SegmentBar';
@@ -19,15 +19,15 @@ import { Touchable } from '../../ui/Touchable';
 import { getCategoryIcon, getCategoryRowProps } from './categoryIcons';
 import { categoryLookupAtom, selectedExpensesAtom } from './expenseAtoms';
 
-const MAX_LEGEND_COUNT = 6;
+const MAX_LEGEND_COUNT = 4;
 
 const sharesAtom = atom((get) => calculateCategoryShares(get(selectedExpensesAtom), get(categoryLookupAtom)));
 
 function LegendEntry({ category, share }: CategoryShare): ReactNode {
-  const { icon, color } = getCategoryIcon(category);
+  const backgroundColor = useTheme().colors[getCategoryIcon(category).color];
   return (
     <Row gap={4}>
-      <Icon icon={icon} color={color} size={13} />
+      <View style={[styles.swatch, { backgroundColor }]} />
       <Text variant="caption" numberOfLines={1} style={styles.name}>
         {category.name}
       </Text>
@@ -51,7 +51,7 @@ export function CategoryShares(): ReactNode {
         <SegmentBar
           segments={shares.map(({ category, amount }) => ({ weight: amount, color: getCategoryIcon(category).color }))}
         />
-        <Row wrap gap={4} style={styles.legend}>
+        <Row wrap gap={6} justify="space-between">
           {shares.slice(0, MAX_LEGEND_COUNT).map((share) => (
             <LegendEntry key={share.category.id} {...share} />
           ))}
@@ -75,6 +75,6 @@ export function CategoryShares(): ReactNode {
 
 const styles = StyleSheet.create({
   button: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', gap: 10 },
-  legend: { columnGap: SPACING.gap },
+  swatch: { width: 8, height: 8, borderRadius: 4 },
   name: { maxWidth: 120 },
 });

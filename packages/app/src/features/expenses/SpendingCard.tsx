@@ -52,7 +52,7 @@ function ForecastFigure(): ReactNode {
           {formatAmount(forecast)}
         </FittedText>
       )}
-      {dueAmount > 0 && <Text variant="caption" align="right">{`${formatAmount(dueAmount)} more is due`}</Text>}
+      {dueAmount > 0 && <Text variant="caption" align="right">{`plus ${formatAmount(dueAmount)} due`}</Text>}
     </Column>
   );
 }

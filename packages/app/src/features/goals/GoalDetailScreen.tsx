@@ -3,13 +3,14 @@ import type { ReactNode } from 'react';
 import type { Goal } from '@niyam/core/goals/goals';
 
 import { useAtomValue } from 'jotai';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import { listContributions } from '@niyam/core/goals/contributions';
 
 import { manualContributionsAtom } from '../../state/collections';
 import { positionIndexAtom } from '../../state/positions';
 import { Screen } from '../../ui/Screen';
+import { usePageLimit } from '../../ui/usePageLimit';
 import { VirtualList } from '../../ui/VirtualList';
 import { ContributionRow } from './ContributionRow';
 import { DeletedGoalScreen } from './DeletedGoalScreen';
@@ -18,17 +19,14 @@ import { GoalActions } from './GoalActions';
 import { useGoal } from './goalHooks';
 import { GoalOverview } from './GoalOverview';
 
-/** FlashList computes a layout for every item, so years of contributions are handed to it in pages. */
-const PAGE_SIZE = 100;
-
 function ContributionList({ goal }: { goal: Goal }): ReactNode {
   const { closedPositions } = useAtomValue(positionIndexAtom);
   const manualContributions = useAtomValue(manualContributionsAtom);
-  const [rowCount, setRowCount] = useState(PAGE_SIZE);
   const contributions = useMemo(
     () => listContributions([goal], closedPositions, manualContributions),
     [goal, closedPositions, manualContributions],
   );
+  const [rowCount, increaseRowCount] = usePageLimit(contributions.length);
   const items = contributions
     .slice(-rowCount)
     .reverse()
@@ -39,7 +37,7 @@ function ContributionList({ goal }: { goal: Goal }): ReactNode {
       data={items}
       ListHeaderComponent={<GoalOverview goal={goal} contributions={contributions} />}
       renderItem={({ item, index }) => <ContributionRow contribution={item.contribution} hasDivider={index > 0} />}
-      onEndReached={() => setRowCount(items.length + PAGE_SIZE)}
+      onEndReached={increaseRowCount}
     />
   );
 }
@@ -48,7 +46,7 @@ export function GoalDetailScreen({ route }: StaticScreenProps<{ goalId: string }
   const goal = useGoal(route.params.goalId);
   if (!goal) return <DeletedGoalScreen />;
   return (
-    <Screen title={goal.name} actions={<GoalActions goal={goal} />}>
+    <Screen title="Goal" actions={<GoalActions goal={goal} />}>
       <ContributionList goal={goal} />
       <GoalAchievedDialog />
     </Screen>

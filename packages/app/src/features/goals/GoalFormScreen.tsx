@@ -60,7 +60,7 @@ export function GoalFormScreen({ route }: StaticScreenProps<{ goalId?: string }>
         label="Allocation"
         inputMode="decimal"
         trailing="% of each win"
-        hint={`Up to ${freePercent}% is free. It applies to trades you close from now on.`}
+        hint={`${freePercent}% is free. Applies to trades you close from now on.`}
       />
     </FormScreen>
   );

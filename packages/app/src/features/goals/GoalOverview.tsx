@@ -66,8 +66,9 @@ export function GoalOverview({ goal, contributions }: GoalOverviewProps): ReactN
   return (
     <Column>
       <Row gap={SPACING.card}>
-        <Ring {...ring} size={76} />
-        <Column fill gap={2}>
+        <Ring {...ring} size={84} />
+        <Column fill gap={0}>
+          <Text variant="value">{goal.name}</Text>
           <FittedText>{formatAmount(goal.saved)}</FittedText>
           <Row wrap>
             <Text variant="caption">{`${formatPercent(ring.progress)} of ${formatAmount(goal.target)}`}</Text>

@@ -8,6 +8,7 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import Minus from 'lucide-react-native/icons/minus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
+import { StyleSheet } from 'react-native';
 
 import { formatCount, formatInteger } from '@niyam/core/currency/format';
 import { adjustWater } from '@niyam/core/health/actions';
@@ -22,6 +23,7 @@ import { Card } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { useIsCompact } from '../../ui/useIsCompact';
 
 interface MetricCardProps extends RingValue {
   label: string;
@@ -32,16 +34,19 @@ interface MetricCardProps extends RingValue {
 }
 
 function MetricCard({ label, value, target, children, ...ring }: MetricCardProps): ReactNode {
+  const isCompact = useIsCompact();
   return (
     <Card>
       <Row gap={SPACING.gap}>
-        <Ring {...ring} />
+        <Ring {...ring} size={isCompact ? 46 : 62} />
         <Column fill gap={2} accessible role="group" aria-label={`${label}: ${value} of ${target}`}>
           <Text variant="label">{label}</Text>
-          <Text variant="title">
-            {value}
-            <Text variant="caption">{` of ${target}`}</Text>
-          </Text>
+          <Row wrap gap={0} align="baseline">
+            <Text variant="title" style={styles.value}>
+              {value}
+            </Text>
+            <Text variant="caption">{`of ${target}`}</Text>
+          </Row>
         </Column>
         <Row>{children}</Row>
       </Row>
@@ -99,3 +104,7 @@ export function DayCards({ date }: { date: string }): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  value: { marginRight: 4 },
+});

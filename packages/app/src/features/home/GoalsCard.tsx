@@ -63,7 +63,7 @@ export function GoalsCard(): ReactNode {
             <Text variant="strong" align="center">
               {formatPercent(calculateProgress(goal))}
             </Text>
-            <Text variant="caption" align="center" numberOfLines={2}>
+            <Text variant="caption" align="center" numberOfLines={1}>
               {goal.name}
             </Text>
           </Column>

@@ -12,6 +12,7 @@ import { useToday } from '../../state/clock';
 import { useAmountsHidden } from '../../ui/amountMask';
 import { IconButton } from '../../ui/IconButton';
 import { Screen, ScreenContent } from '../../ui/Screen';
+import { BriefingCard } from './BriefingCard';
 import { GoalsCard } from './GoalsCard';
 import { HealthCard } from './HealthCard';
 import { MoneyCards } from './MoneyCards';
@@ -50,6 +51,7 @@ export function HomeScreen(): ReactNode {
         <GoalsCard />
         <MoneyCards />
         <HealthCard />
+        <BriefingCard />
       </ScreenContent>
     </Screen>
   );

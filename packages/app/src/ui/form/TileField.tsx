@@ -5,9 +5,8 @@ import type { FieldProps } from './FieldFrame';
 
 import { useController } from 'react-hook-form';
 
-import { getTint } from '../../theme/themes';
 import { RADII } from '../../theme/tokens';
-import { createThemedStyles, useTheme } from '../../theme/useTheme';
+import { createThemedStyles } from '../../theme/useTheme';
 import { Icon } from '../Icon';
 import { Row } from '../layout';
 import { Text } from '../Text';
@@ -34,7 +33,6 @@ export function TileField<Values extends FieldValues, Value extends string>({
   isIconOnly,
   onChange,
 }: TileFieldProps<Values, Value>): ReactNode {
-  const theme = useTheme();
   const styles = useStyles();
   const { field } = useController({ control, name });
 
@@ -48,7 +46,6 @@ export function TileField<Values extends FieldValues, Value extends string>({
       {(Object.keys(tiles) as Value[]).map((value) => {
         const tile = tiles[value];
         const isSelected = value === field.value;
-        const selectedStyle = { borderColor: theme.colors[tile.color], backgroundColor: getTint(theme, tile.color) };
         return (
           <Touchable
             key={value}
@@ -56,7 +53,7 @@ export function TileField<Values extends FieldValues, Value extends string>({
             label={tile.label}
             aria-checked={isSelected}
             onPress={() => selectValue(value)}
-            style={[styles.tile, isIconOnly && styles.iconTile, isSelected && selectedStyle]}
+            style={[styles.tile, isIconOnly && styles.iconTile, isSelected && styles.selected]}
           >
             <Icon icon={tile.icon} color={tile.color} size={22} />
             {!isIconOnly && (
@@ -84,5 +81,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
+  selected: { borderColor: colors.accent, backgroundColor: colors.surfaceRaised },
   iconTile: { flexBasis: '17%' },
 }));
