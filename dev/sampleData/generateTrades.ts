@@ -2,7 +2,14 @@ import type { Allocation, Contract, Trade } from '@niyam/core/trades/schema';
 
 import { createRandom } from '@niyam/core/testing/random';
 import { buildFill, buildTrade } from '@niyam/core/testing/tradeBuilders';
-import { convertDayNumberToDate, getDayNumber, getDayStartMs, getWeekdayIndex, MINUTE_MS } from '@niyam/core/time/ist';
+import {
+  convertDayNumberToDate,
+  getDayNumber,
+  getDayStartMs,
+  getMinuteOfDay,
+  getWeekdayIndex,
+  MINUTE_MS,
+} from '@niyam/core/time/ist';
 
 const MARKET_OPEN_MINUTE = 9 * 60 + 15;
 const SESSION_MINUTES = 370;
@@ -60,7 +67,7 @@ function roundToTick(price: number): number {
   return Math.round(price * 20) / 20;
 }
 
-/** Seeded closed intraday trades, oldest first. Breakouts tend to win, and late entries to lose. */
+/** Seeded closed intraday trades, oldest first. Breakouts tend to win, and late or revenge entries to lose. */
 export function generateTrades({
   seed,
   tradeCount,
@@ -72,13 +79,14 @@ export function generateTrades({
   const pickItem = <Item>(items: Item[]): Item => items[Math.floor(getRandom() * items.length)]!;
   const generateId = (): string => [1, 2, 3, 4].map(() => getRandom().toString(36).slice(2, 7)).join('');
 
-  function generateTrade(dayNumber: number, slotIndex: number, slotCount: number): Trade {
+  function generateTrade(dayNumber: number, slotIndex: number, slotCount: number, previous?: Trade): Trade {
     const { underlying, instrumentType, lotSize, price, riskRatio, strike } = pickItem(INSTRUMENTS);
     const setup = pickItem(SETUPS);
     const slotMinutes = SESSION_MINUTES / slotCount;
     const entryMinute = Math.floor(MARKET_OPEN_MINUTE + slotMinutes * (slotIndex + 0.45 * getRandom() ** 3));
     const exitMinute = Math.floor(MARKET_OPEN_MINUTE + slotMinutes * (slotIndex + 1 - 0.5 * getRandom() ** 2));
-    const isWin = getRandom() < setup.winRate - (slotIndex >= 4 ? 0.25 : 0);
+    const isRevenge = previous && previous.pnl! < 0 && entryMinute - getMinuteOfDay(previous.exitAt!) <= 15;
+    const isWin = getRandom() < setup.winRate - (slotIndex >= 4 || isRevenge ? 0.25 : 0);
     const lossMultiple = getRandom() < 0.1 ? 1.2 + getRandom() : 0.5 + 0.5 * getRandom();
     const rMultiple = isWin ? 0.3 + 1.7 * getRandom() : -lossMultiple;
     const direction = getRandom() < 0.72 ? 1 : -1;
@@ -121,8 +129,11 @@ export function generateTrades({
   for (let dayNumber = getDayNumber(endTimeMs); trades.length < tradeCount; dayNumber--) {
     if (getWeekdayIndex(dayNumber) >= 5) continue;
     const slotCount = Math.min(tradeCount - trades.length, 1 + Math.floor(getRandom() * (2 * averageTradesPerDay - 1)));
-    for (let slotIndex = slotCount - 1; slotIndex >= 0; slotIndex--)
-      trades.push(generateTrade(dayNumber, slotIndex, slotCount));
+    const dayTrades: Trade[] = [];
+    while (dayTrades.length < slotCount) {
+      dayTrades.push(generateTrade(dayNumber, dayTrades.length, slotCount, dayTrades.at(-1)));
+    }
+    trades.push(...dayTrades.reverse());
   }
   return trades.reverse();
 }

@@ -55,7 +55,7 @@ export function Button({
       onPress={() => onPress()}
       style={[styles.button, fill && styles.fill]}
       contentStyle={styles.content}
-      labelStyle={[styles.label, (icon || isLoading) && styles.labelAfterIcon]}
+      labelStyle={[styles.label, fill && styles.fillLabel, (icon || isLoading) && styles.labelAfterIcon]}
     >
       {maskedLabel}
     </PaperButton>
@@ -83,6 +83,7 @@ const styles = StyleSheet.create({
   fill: { flexGrow: 1, minWidth: '40%' },
   content: { minHeight: 48 },
   label: { fontFamily: FONTS.semiBold, fontSize: 15, marginLeft: 14, marginRight: 14 },
+  fillLabel: { marginLeft: 8, marginRight: 8 },
   labelAfterIcon: { marginLeft: 22 },
   textButton: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
 });

@@ -51,7 +51,7 @@ export function Screen({ kind = 'stack', title, actions, footer, children }: Scr
       {title !== undefined && (
         <Row gap={0} style={styles.header}>
           {(kind === 'stack' || kind === 'modal') && <BackButton isModal={kind === 'modal'} />}
-          <Text variant="title" role="heading" numberOfLines={1} fill>
+          <Text variant="title" role="heading" numberOfLines={2} fill>
             {title}
           </Text>
           {actions}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { AccessibilityProps } from 'react-native';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
+import { useRecyclingState } from '@shopify/flash-list';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useRef } from 'react';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -30,8 +31,15 @@ export function SwipeToDelete({ itemId, onPress, onDelete, children }: SwipeToDe
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
 
+  const [isSwiping, setIsSwiping] = useRecyclingState(false, [itemId]);
+
   // FlashList recycles a row with its swipe offset.
   useEffect(() => swipeableRef.current?.reset(), [itemId]);
+
+  /** The finger that ends a swipe is lifted inside the row, which must not count as a press. */
+  function handlePress(): void {
+    if (!isSwiping) onPress();
+  }
 
   function handleSwipe(): void {
     swipeableRef.current?.close();
@@ -43,7 +51,9 @@ export function SwipeToDelete({ itemId, onPress, onDelete, children }: SwipeToDe
       ref={swipeableRef}
       overshootRight={false}
       rightThreshold={64}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
       onSwipeableOpen={handleSwipe}
+      onSwipeableClose={() => setIsSwiping(false)}
       childrenContainerStyle={styles.row}
       renderRightActions={() => (
         <Column gap={2} align="center" justify="center" aria-hidden style={styles.action}>
@@ -54,7 +64,7 @@ export function SwipeToDelete({ itemId, onPress, onDelete, children }: SwipeToDe
         </Column>
       )}
     >
-      {children({ onPress, accessibilityActions: DELETE_ACTIONS, onAccessibilityAction: onDelete })}
+      {children({ onPress: handlePress, accessibilityActions: DELETE_ACTIONS, onAccessibilityAction: onDelete })}
     </ReanimatedSwipeable>
   );
 }

@@ -7,15 +7,19 @@ import { MIN_TOUCH_SIZE, SPACING } from '../theme/tokens';
 import { createThemedStyles } from '../theme/useTheme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-const TAB_PADDING = 10;
+import { useIsCompact } from './useIsCompact';
 
 /** The underlined segments below a tab's title. */
 export function TabStrip<Value>({ options, value, onChange }: SelectionProps<Value>): ReactNode {
   const styles = useStyles();
+  const tabPadding = useIsCompact() ? 4 : 10;
   return (
     <View role="tablist" style={styles.strip}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.tabs}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={{ paddingHorizontal: SPACING.screen - tabPadding }}
+      >
         {options.map((option) => {
           const isSelected = option.value === value;
           return (
@@ -25,12 +29,12 @@ export function TabStrip<Value>({ options, value, onChange }: SelectionProps<Val
               label={option.label}
               aria-selected={isSelected}
               onPress={() => onChange(option.value)}
-              style={styles.tab}
+              style={[styles.tab, { paddingHorizontal: tabPadding }]}
             >
               <Text variant={isSelected ? 'strong' : 'body'} color={isSelected ? 'textStrong' : 'textMuted'}>
                 {option.label}
               </Text>
-              {isSelected && <View style={styles.indicator} />}
+              {isSelected && <View style={[styles.indicator, { left: tabPadding, right: tabPadding }]} />}
             </Touchable>
           );
         })}
@@ -41,14 +45,6 @@ export function TabStrip<Value>({ options, value, onChange }: SelectionProps<Val
 
 const useStyles = createThemedStyles(({ colors }) => ({
   strip: { borderBottomWidth: 1, borderBottomColor: colors.border },
-  tabs: { paddingHorizontal: SPACING.screen - TAB_PADDING },
-  tab: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: TAB_PADDING },
-  indicator: {
-    position: 'absolute',
-    left: TAB_PADDING,
-    right: TAB_PADDING,
-    bottom: 0,
-    height: 2,
-    backgroundColor: colors.accent,
-  },
+  tab: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  indicator: { position: 'absolute', bottom: 0, height: 2, backgroundColor: colors.accent },
 }));

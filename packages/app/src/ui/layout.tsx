@@ -16,7 +16,13 @@ interface ColumnProps extends ViewProps {
 
 export function Column({ gap = SPACING.gap, align, justify, fill, style, ...props }: ColumnProps): ReactNode {
   return (
-    <View style={[{ gap, alignItems: align, justifyContent: justify, flex: fill ? 1 : undefined }, style]} {...props} />
+    <View
+      style={[
+        { rowGap: gap, columnGap: gap, alignItems: align, justifyContent: justify, flex: fill ? 1 : undefined },
+        style,
+      ]}
+      {...props}
+    />
   );
 }
 

@@ -85,7 +85,7 @@ export function CalendarView(): ReactNode {
       <Row align="flex-end">
         <Figure label="Net P&L" value={formatPnl(netPnl)} color={getPnlColor(netPnl)} />
         <Figure label="Green days" value={`${greenDayCount} of ${days.length}`} />
-        <Figure label="Days with no flag" value={`${cleanDayCount} of ${days.length}`} />
+        <Figure label="Clean days" value={`${cleanDayCount} of ${days.length}`} />
       </Row>
       <HeatGrid
         month={month}

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import type { JournalFilter, PositionResult } from '@niyam/core/trades/journalFilter';
 
 import { useAtomValue } from 'jotai';
-import Link from 'lucide-react-native/icons/link';
 
 import { INSTRUMENT_LABELS } from '@niyam/core/trades/contract';
 
@@ -37,7 +36,7 @@ export function JournalFilters({ filter, onChange, onStartSelection }: JournalFi
         onChange={(result) => onChange({ result })}
       />
       <FilterChip title="Tag" options={tagOptions} value={filter.tag} onChange={(tag) => onChange({ tag })} />
-      <Chip label="Link legs" icon={Link} onPress={onStartSelection} />
+      <Chip label="Link legs" onPress={onStartSelection} />
     </ChipRow>
   );
 }

@@ -5,7 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import ReactNativeModal from 'react-native-modal';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DURATIONS_MS, RADII, SPACING } from '../../theme/tokens';
 import { createThemedStyles, useTheme } from '../../theme/useTheme';
@@ -32,6 +32,7 @@ export function Dialog({ title, isOpen, onClose, onHidden, children }: DialogPro
   const styles = useStyles();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
   return (
     <Modal
       isVisible={isOpen}
@@ -46,6 +47,8 @@ export function Dialog({ title, isOpen, onClose, onHidden, children }: DialogPro
       backdropTransitionOutTiming={DURATIONS_MS.transition}
       backdropColor={colors.backdrop}
       backdropOpacity={0.6}
+      deviceWidth={frame.width}
+      deviceHeight={frame.height}
       statusBarTranslucent
       style={{
         marginHorizontal: SPACING.screen,

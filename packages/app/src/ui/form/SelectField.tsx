@@ -82,7 +82,7 @@ export function SelectField<Values extends FieldValues>({
         listMode="SCROLLVIEW"
         dropDownDirection="BOTTOM"
         maxHeight={8.5 * MIN_TOUCH_SIZE}
-        props={{ role: 'button', 'aria-label': `${label}: ${selectedLabel}`, 'aria-expanded': isOpen }}
+        props={{ accessibilityRole: 'button', 'aria-label': `${label}: ${selectedLabel}`, 'aria-expanded': isOpen }}
         renderListItem={renderOption}
         ArrowDownIconComponent={() => <Icon icon={ChevronDown} />}
         ArrowUpIconComponent={() => <Icon icon={ChevronUp} />}
