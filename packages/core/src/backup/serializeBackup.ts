@@ -1,5 +1,6 @@
 import type { JournalReader } from '../storage/snapshot';
 
+import { sumBy } from '../collections/arrays';
 import { createLimitsLookup } from '../discipline/rules';
 import { COLLECTION_NAMES } from '../records/collections';
 import { FORMAT_VERSION } from '../storage/migrations';
@@ -13,9 +14,25 @@ interface SerializedBackup {
   isRestorable: boolean;
 }
 
-/** Counts 3 UTF-8 bytes, the maximum, for each code unit outside printable ASCII. */
-function isWithinSize(json: string, maxBytes: number): boolean {
-  return 3 * json.length <= maxBytes || json.length + 2 * json.replace(/[ -~]+/g, '').length <= maxBytes;
+/** One top-level `"key":value` pair. Members are serialized singly, so that the size is known before they are joined. */
+interface JsonMember {
+  key: string;
+  json: string;
+  /** An upper bound, at 3 UTF-8 bytes for each code unit outside ASCII. */
+  byteCount: number;
+}
+
+function serializeMembers(contents: object): JsonMember[] {
+  return Object.entries(contents).map(([key, value]) => {
+    const json = `"${key}":${JSON.stringify(value)}`;
+    const nonAsciiLength = sumBy(json.match(/[\x80-\uffff]+/g) ?? [], (text) => text.length);
+    return { key, json, byteCount: json.length + 2 * nonAsciiLength };
+  });
+}
+
+function isWithinSize(members: readonly JsonMember[], maxBytes: number): boolean {
+  const punctuationCount = members.length + 1;
+  return sumBy(members, (member) => member.byteCount) + punctuationCount <= maxBytes;
 }
 
 function buildStoredContents(reader: JournalReader, nowMs: number): object {
@@ -37,12 +54,15 @@ function buildStoredContents(reader: JournalReader, nowMs: number): object {
 
 /** Derived records are left out if they would take the file past `maxBytes`, because a restore does not need them. */
 export function serializeBackup(reader: JournalReader, nowMs: number, maxBytes = MAX_BACKUP_BYTES): SerializedBackup {
-  const storedContents = buildStoredContents(reader, nowMs);
   const { autoContributions, ...derivedRecords } = deriveRecords(reader);
   const goalContributions = autoContributions.concat(reader.getRecords('goalContributions'));
-  const fullJson = JSON.stringify({ ...storedContents, ...derivedRecords, goalContributions });
-  if (isWithinSize(fullJson, maxBytes)) return { json: fullJson, isRestorable: true };
+  const derivedContents = { ...derivedRecords, goalContributions };
 
-  const json = JSON.stringify(storedContents);
-  return { json, isRestorable: isWithinSize(json, maxBytes) };
+  const storedMembers = serializeMembers(buildStoredContents(reader, nowMs));
+  const allMembers = [
+    ...storedMembers.filter(({ key }) => !(key in derivedContents)),
+    ...serializeMembers(derivedContents),
+  ];
+  const members = isWithinSize(allMembers, maxBytes) ? allMembers : storedMembers;
+  return { json: `{${members.map((member) => member.json).join(',')}}`, isRestorable: isWithinSize(members, maxBytes) };
 }

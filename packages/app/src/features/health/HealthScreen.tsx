@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { GymSession } from '@niyam/core/health/schema';
 
 import { useNavigation } from '@react-navigation/native';
-import { atom, useAtomValue } from 'jotai';
+import { useAtomValue } from 'jotai';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
@@ -19,14 +19,11 @@ import { Pager } from '../../ui/Pager';
 import { Screen } from '../../ui/Screen';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Text } from '../../ui/Text';
+import { usePageLimit } from '../../ui/usePageLimit';
 import { VirtualList } from '../../ui/VirtualList';
 import { DayCards } from './DayCards';
 import { sortedSessionsAtom, useDeleteGymSession } from './gymSessions';
 import { WeekChart } from './WeekChart';
-
-const listItemsAtom = atom((get) =>
-  get(sortedSessionsAtom).map((session) => ({ key: session.id, type: 'session', session })),
-);
 
 function DayOverview(): ReactNode {
   const navigation = useNavigation();
@@ -72,7 +69,8 @@ function GymSessionRow({ session }: { session: GymSession }): ReactNode {
 
 export function HealthScreen(): ReactNode {
   const navigation = useNavigation();
-  const items = useAtomValue(listItemsAtom);
+  const sessions = useAtomValue(sortedSessionsAtom);
+  const [rowCount, increaseRowCount] = usePageLimit(sessions.length);
   return (
     <Screen
       title="Health"
@@ -85,7 +83,8 @@ export function HealthScreen(): ReactNode {
       }
     >
       <VirtualList
-        data={items}
+        data={sessions.slice(0, rowCount).map((session) => ({ key: session.id, type: 'session', session }))}
+        onEndReached={increaseRowCount}
         ListHeaderComponent={<DayOverview />}
         ListEmptyComponent={<Text>No workouts yet. Add one after your next session.</Text>}
         ItemSeparatorComponent={Divider}

@@ -97,13 +97,13 @@ export function ExportRow(): ReactNode {
 }
 
 export function EraseRow(): ReactNode {
-  const { ownerId } = useAtomValue(deviceStateAtom);
+  const { account, ownerId } = useAtomValue(deviceStateAtom);
   const eraseLocalData = useSetAtom(eraseLocalDataAtom);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const consequence =
-    ownerId === null
+    account === null && ownerId === null
       ? 'It can’t be undone, so export a backup first if you may want them again.'
-      : 'It also signs this phone out. What you have synced stays in the cloud until you delete your account in Sync.';
+      : 'This phone will be signed out. What you have synced stays in the cloud until you delete your account in Sync.';
   return (
     <>
       <ListRow
