@@ -7,7 +7,6 @@ import { COLLECTION_SCHEMAS } from '../records/collections';
 import { tombstoneSchema } from '../records/fields';
 import { CloudError } from './cloudError';
 
-/** Drops `revision`, and puts the fields in the schema's order. */
 function parseRecord(collection: CollectionName, value: { deleted?: unknown }): z.ZodSafeParseResult<StoredRecord> {
   const schema: z.ZodType<StoredRecord> = value.deleted ? tombstoneSchema : COLLECTION_SCHEMAS[collection];
   return schema.safeParse(value);
@@ -19,10 +18,15 @@ export function parseDocument(collection: CollectionName, document: RemoteDocume
   return { collection, record: result.data };
 }
 
+/** Keeps only the schema's fields, in the schema's order. The security rules refuse a batch with any other field. */
+export function normalizeChange({ collection, record }: RecordChange): RecordChange {
+  return { collection, record: parseRecord(collection, record).data ?? record };
+}
+
 function isSameVersion(local: StoredRecord, { collection, record }: RecordChange): boolean {
   if (local.updatedAt !== record.updatedAt) return false;
-  const ownedLocal = { ...local, ownerId: record.ownerId };
-  return JSON.stringify(parseRecord(collection, ownedLocal).data) === JSON.stringify(record);
+  const localChange = normalizeChange({ collection, record: { ...local, ownerId: record.ownerId } });
+  return JSON.stringify(localChange.record) === JSON.stringify(record);
 }
 
 /** The last `updatedAt` wins. The cloud wins a tie, so that every device makes the same choice. */

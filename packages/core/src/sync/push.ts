@@ -1,10 +1,11 @@
 import type { RecordStore } from '../storage/recordStore';
 import type { Transaction } from '../storage/transaction';
-import type { Batch, RecordChange } from './protocol';
+import type { RecordChange } from './protocol';
 import type { SyncRun } from './syncRun';
 
 import { COLLECTION_NAMES } from '../records/collections';
 import { FORMAT_VERSION } from '../storage/migrations';
+import { normalizeChange } from './merge';
 import { readRevision } from './syncRun';
 
 const MAX_BATCH_RECORD_COUNT = 400;
@@ -25,13 +26,13 @@ function collectDirtyChanges(store: RecordStore, maxCount: number): RecordChange
   return changes;
 }
 
-/** A record that was edited while `batch` was in flight is a different object, and stays dirty. */
-function markBatchSent(transaction: Transaction, batch: Batch): void {
-  for (const { collection, record } of batch.changes) {
+/** A record that was edited while its batch was in flight is a different object, and stays dirty. */
+function markBatchSent(transaction: Transaction, changes: RecordChange[], revision: number): void {
+  for (const { collection, record } of changes) {
     const isUnchanged = transaction.getStoredRecord(collection, record.id) === record;
     if (isUnchanged) transaction.putStoredRecord(collection, record, 'clean');
   }
-  transaction.updateDeviceState({ syncCursor: batch.revision });
+  transaction.updateDeviceState({ syncCursor: revision });
 }
 
 /** Commits batches until no record is dirty, or until the cloud's revision has moved past the cursor. */
@@ -43,7 +44,7 @@ export async function pushChanges(run: SyncRun): Promise<'complete' | 'conflict'
     if (changes.length === 0) return 'complete';
     run.reportProgress({ phase: 'pushing', recordCount });
     const { syncCursor } = run.store.getDeviceState();
-    const batch = { revision: syncCursor + 1, formatVersion: FORMAT_VERSION, changes };
+    const batch = { revision: syncCursor + 1, formatVersion: FORMAT_VERSION, changes: changes.map(normalizeChange) };
     try {
       await run.sendRequest((remote) => remote.commitBatch(run.uid, batch));
     } catch (error) {
@@ -53,7 +54,7 @@ export async function pushChanges(run: SyncRun): Promise<'complete' | 'conflict'
       maxCount = Math.ceil(changes.length / 2);
       continue;
     }
-    await run.store.runTransaction((transaction) => markBatchSent(transaction, batch));
+    await run.store.runTransaction((transaction) => markBatchSent(transaction, changes, batch.revision));
     recordCount += changes.length;
   }
 }

@@ -4,7 +4,7 @@ import type { Account } from './protocol';
 
 import { CloudError } from './cloudError';
 
-type SessionEndReason = DeviceState['sessionEndReason'];
+export type SessionEndReason = NonNullable<DeviceState['sessionEndReason']>;
 
 /** True if the journal was first synced by a user other than the one who is signed in. */
 export function hasAccountMismatch({ account, ownerId }: DeviceState): boolean {
@@ -18,7 +18,7 @@ export function getSyncUid(deviceState: DeviceState): string | null {
 }
 
 /** Returns null for an error that leaves the session valid. */
-export function getSessionEndReason(error: unknown): SessionEndReason {
+export function getSessionEndReason(error: unknown): SessionEndReason | null {
   if (!(error instanceof CloudError)) return null;
   return error.reason === 'accountDeleted' || error.reason === 'sessionExpired' ? error.reason : null;
 }
@@ -28,6 +28,6 @@ export function startSession(transaction: Transaction, account: Account): void {
 }
 
 /** Keeps the journal, its owner and its cursor, so that the same user can continue later. */
-export function endSession(transaction: Transaction, sessionEndReason: SessionEndReason): void {
+export function endSession(transaction: Transaction, sessionEndReason: SessionEndReason | null): void {
   transaction.updateDeviceState({ account: null, sessionEndReason, syncEnabled: false, deletionPending: false });
 }

@@ -91,6 +91,15 @@ describe('merging', () => {
     for (const { store } of [deviceA, deviceB]) expect(store.getRecords('trades')).toMatchObject([{ qty: 150 }]);
   });
 
+  it('sends no field that the record’s schema lacks', async () => {
+    const { deviceA, getCloudData } = await openDevicePair();
+    const category = { id: 'fuel', name: 'Fuel', icon: 'fuel', derivedTotal: 500 };
+    await deviceA.store.runTransaction((transaction) => transaction.putRecord('expenseCategories', category));
+    await deviceA.syncNow();
+
+    expect(getCloudData().documents.get('expenseCategories/fuel')).not.toHaveProperty('derivedTotal');
+  });
+
   it('sends everything again after the database is restored to an earlier state', async () => {
     const { deviceA, deviceB, getCloudData } = await openDevicePair();
     await deviceA.saveExpenses({ fuel: 500 });

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useAtomValue, useSetAtom } from 'jotai';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useEffect, useState } from 'react';
 
@@ -18,9 +18,9 @@ import { ListCard } from '../../ui/Card';
 import { TypedConfirmationDialog } from '../../ui/dialog/TypedConfirmationDialog';
 import { ListRow } from '../../ui/ListRow';
 import { Screen, ScreenContent } from '../../ui/Screen';
-import { PendingDeletionBanner } from './PendingDeletionBanner';
+import { DeletionBanner } from './DeletionBanner';
 import { SyncHeader } from './SyncHeader';
-import { unsentCountAtom, useSyncController } from './syncState';
+import { unsentCountAtom, useSyncActivity, useSyncController } from './syncState';
 
 function SignOutRow(): ReactNode {
   const { signOut } = useSyncController();
@@ -39,6 +39,7 @@ function SignOutRow(): ReactNode {
   return (
     <ListRow
       icon={LogOut}
+      iconColor="warning"
       title="Sign out"
       subtitle="Your journal stays on this phone"
       hasChevron
@@ -51,6 +52,7 @@ function AccountDeletion(): ReactNode {
   const controller = useSyncController();
   const eraseLocalData = useSetAtom(eraseLocalDataAtom);
   const showToast = useToast();
+  const { phase } = useSyncActivity();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   async function deleteAccount(): Promise<void> {
@@ -62,17 +64,18 @@ function AccountDeletion(): ReactNode {
     <>
       <ListCard>
         <ListRow
-          icon={Trash2}
+          icon={Trash}
           iconColor="loss"
           title="Delete account"
           titleColor="loss"
-          subtitle="Erases your data from the cloud and this phone"
+          subtitle="From the cloud and this phone"
           hasChevron
+          disabled={phase === 'deleting'}
           onPress={() => setIsDialogOpen(true)}
         />
       </ListCard>
       <TypedConfirmationDialog
-        title="Delete your account?"
+        title="Delete account?"
         isOpen={isDialogOpen}
         onClose={() => setIsDialogOpen(false)}
         message="Your account and your whole journal are deleted at once, from the cloud and from this phone. This can’t be undone. To keep a copy, export a backup from Settings first."
@@ -96,11 +99,12 @@ export function AccountScreen(): ReactNode {
     <Screen title="Account">
       {account && (
         <ScreenContent>
-          <PendingDeletionBanner />
+          <DeletionBanner />
           <SyncHeader icon={UserRound} color="accent" title="Signed in" message={account.email} />
           <ListCard>
             <ListRow
               icon={KeyRound}
+              iconColor="long"
               title="Reset password"
               subtitle="Get a link by email"
               hasChevron

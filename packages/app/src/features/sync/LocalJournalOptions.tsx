@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useSetAtom } from 'jotai';
 import Download from 'lucide-react-native/icons/download';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
 import { useRunAction } from '../../state/actions';
@@ -25,12 +25,12 @@ export function LocalJournalOptions(): ReactNode {
           icon={Download}
           iconColor="long"
           title="Export this journal"
-          subtitle="A backup that you can restore later, into any account"
+          subtitle="Restore it later, into any account"
           hasChevron
           onPress={() => runAction(exportBackup)}
         />
         <ListRow
-          icon={Trash2}
+          icon={Trash}
           iconColor="loss"
           title="Erase this journal"
           titleColor="loss"

@@ -9,9 +9,10 @@ import { deviceStateAtom } from '../../state/collections';
 import { useServices } from '../../state/store';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
-import { AccountMismatch } from './AccountMismatch';
-import { SignedInContent } from './SignedInContent';
-import { SignedOutContent, SignedOutFooter } from './SignedOutContent';
+import { AccountMismatchView } from './AccountMismatchView';
+import { SessionEndedView } from './SessionEndedView';
+import { SignedInView } from './SignedInView';
+import { SignedOutView } from './SignedOutView';
 
 export function SyncScreen(): ReactNode {
   const { cloud } = useServices();
@@ -30,20 +31,8 @@ export function SyncScreen(): ReactNode {
       </Screen>
     );
   }
-  if (!account) {
-    return (
-      <Screen title="Sync" footer={<SignedOutFooter />}>
-        <SignedOutContent sessionEndReason={sessionEndReason} />
-      </Screen>
-    );
-  }
-  return (
-    <Screen title="Sync">
-      {hasAccountMismatch(deviceState) ? (
-        <AccountMismatch email={account.email} />
-      ) : (
-        <SignedInContent email={account.email} />
-      )}
-    </Screen>
-  );
+  if (sessionEndReason) return <SessionEndedView reason={sessionEndReason} />;
+  if (!account) return <SignedOutView />;
+  if (hasAccountMismatch(deviceState)) return <AccountMismatchView email={account.email} />;
+  return <SignedInView email={account.email} />;
 }

@@ -1,6 +1,6 @@
 import type { StorageSeed } from '@niyam/dev/sampleData/seedStorage';
 
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { buildExpense } from '@niyam/core/testing/wealthBuilders';
@@ -183,7 +183,7 @@ describe('The Account screen', () => {
     await openSignedIn();
     await pressControl(/^Account/);
     await pressControl(/^Sign out/);
-    await pressControl('Sign out');
+    await runAndSettle(() => fireEvent.press(screen.getByLabelText('Sign out')));
 
     expect(await screen.findByRole('button', { name: 'Create an account' })).toBeOnTheScreen();
   });

@@ -14,6 +14,8 @@ const canSyncAtom = atom((get) => get(isOnlineAtom) && getSyncUid(get(deviceStat
 
 /** Other failures wait on the Sync screen, but the user must learn at once that syncing has ended. */
 const runAutoSyncAtom = atom(null, async (get, set): Promise<void> => {
+  // The first connectivity report can arrive between the render and its effect.
+  if (!get(canSyncAtom)) return;
   await get(syncControllerAtom)?.syncNow();
   const { sessionEndReason } = get(deviceStateAtom);
   if (sessionEndReason) set(toastAtom, { message: CLOUD_ERROR_MESSAGES[sessionEndReason], isError: true });
