@@ -15,8 +15,11 @@ async function createTestLogin(): Promise<void> {
 async function startDevelopment(): Promise<number> {
   const interruption = waitForTerminationSignal().then(() => 0);
   const emulators = await startEmulators();
-  const preview = startProcessTree('vite', ['--config', 'dev/preview/vite.config.mts', '--clearScreen', 'false'], {
+  const preview = startProcessTree('vite', ['--config', 'dev/preview/vite.config.mts'], {
+    // Vite exits when its standard input closes.
     stdio: ['pipe', 'inherit', 'inherit'],
+    // The warning is about preview/address.ts, which Playwright's CommonJS configuration also imports.
+    env: { ...process.env, VITE_CONFIG_NATIVE_IGNORE_WARNING: 'true' },
   });
   const exitCode = Promise.race([preview.exitCode, interruption]);
 

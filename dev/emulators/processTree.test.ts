@@ -27,7 +27,7 @@ describe('startProcessTree', () => {
 
   it('stops a recorded descendant after its parent has crashed', async () => {
     const { tree, pipe } = await startTreeWithGrandchild();
-    tree.recordDescendants();
+    await tree.recordDescendants();
     tree.child.kill('SIGKILL');
     await tree.exitCode;
     await tree.stop();

@@ -1,7 +1,8 @@
 import type { ChildProcess, SpawnOptions } from 'node:child_process';
 
-import { execFileSync, spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { setTimeout } from 'node:timers/promises';
+import { promisify } from 'node:util';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 
@@ -17,13 +18,15 @@ export interface ProcessTree {
   /** Resolves to 1 if the command cannot start or is ended by a signal. */
   exitCode: Promise<number>;
   /** Remembers the current descendants, so that `stop` finds them even after their parent has crashed. */
-  recordDescendants: () => void;
+  recordDescendants: () => Promise<void>;
   /** Sends SIGINT, waits for the exit, then kills whatever is left of the tree. */
   stop: () => Promise<void>;
 }
 
-function listProcesses(): ProcessEntry[] {
-  const lines = execFileSync('ps', ['-A', '-o', 'pid=,ppid=,lstart='], { encoding: 'utf8' }).trim().split('\n');
+async function listProcesses(): Promise<ProcessEntry[]> {
+  // Asynchronous, because tsx kills a script whose event loop is blocked when a signal arrives.
+  const { stdout } = await promisify(execFile)('ps', ['-A', '-o', 'pid=', '-o', 'ppid=', '-o', 'lstart=']);
+  const lines = stdout.trim().split('\n');
   return lines.map((line) => {
     const [pid, parentPid, ...startTime] = line.trim().split(/\s+/);
     return { pid: Number(pid), parentPid: Number(parentPid), key: [pid, ...startTime].join(' ') };
@@ -43,12 +46,9 @@ function killProcess(pid: number): void {
   }
 }
 
-/**
- * Starts `command` in its own process group, so that Ctrl-C reaches it once, through `stop`. Signalling that group
- * would not be enough: the Firebase CLI starts Java in yet another one.
- */
+/** Tracks descendants by parent, not by process group: the Firebase CLI starts Java in a group of its own. */
 export function startProcessTree(command: string, args: string[], options: SpawnOptions): ProcessTree {
-  const child = spawn(command, args, { ...options, detached: true });
+  const child = spawn(command, args, options);
   const recordedKeys = new Set<string>();
   const exitCode = new Promise<number>((resolve) => {
     child.on('exit', (code) => resolve(code ?? 1));
@@ -58,22 +58,22 @@ export function startProcessTree(command: string, args: string[], options: Spawn
     });
   });
 
-  function listMembers(): ProcessEntry[] {
-    const entries = listProcesses();
+  async function listMembers(): Promise<ProcessEntry[]> {
+    const entries = await listProcesses();
     const isRunning = child.exitCode === null && child.signalCode === null;
     const roots = entries.filter(({ pid, key }) => recordedKeys.has(key) || (isRunning && pid === child.pid));
     return roots.flatMap((root) => listSubtree(entries, root));
   }
 
-  function recordDescendants(): void {
-    for (const { key } of listMembers()) recordedKeys.add(key);
+  async function recordDescendants(): Promise<void> {
+    for (const { key } of await listMembers()) recordedKeys.add(key);
   }
 
   async function stop(): Promise<void> {
-    recordDescendants();
+    await recordDescendants();
     child.kill('SIGINT');
     await Promise.race([exitCode, setTimeout(SHUTDOWN_TIMEOUT_MS, null, { ref: false })]);
-    for (const { pid } of listMembers()) killProcess(pid);
+    for (const { pid } of await listMembers()) killProcess(pid);
   }
 
   return { child, exitCode, recordDescendants, stop };

@@ -59,7 +59,7 @@ async function waitUntilReady(cli: ProcessTree): Promise<void> {
     void cli.exitCode.then(() => reject(createError()));
   });
   await applyTimeout(startup, STARTUP_TIMEOUT_MS, createError);
-  cli.recordDescendants();
+  await cli.recordDescendants();
 }
 
 /** Builds the functions, then starts the stand-in model server and the emulators. Run it from the repository root. */

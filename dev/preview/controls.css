@@ -9,6 +9,7 @@ body {
   background: #0b0b0d;
   color: #adb1b8;
   font: 14px Inter-Medium;
+  color-scheme: dark;
 }
 iframe {
   width: min(390px, 100vw);
