@@ -38,6 +38,7 @@ function buildStock(options: TradeOptions) {
     optionType: null,
     strike: null,
     expiry: null,
+    exitTime: '14:00',
     charges: 166_39,
     ...options,
   });

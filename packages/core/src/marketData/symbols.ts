@@ -95,6 +95,16 @@ function buildDerivative(parts: SymbolParts, referenceDate: string): Contract | 
   });
 }
 
+function matchDerivative(normalizedSymbol: string): SymbolParts | undefined {
+  return DERIVATIVE_PATTERNS.find((pattern) => pattern.test(normalizedSymbol))?.exec(normalizedSymbol)?.groups;
+}
+
+/** True for a symbol that names its expiry's month but no day. */
+export function isMonthlySymbol(text: string): boolean {
+  const parts = matchDerivative(normalizeSymbol(text));
+  return parts?.month !== undefined && parts.day === undefined;
+}
+
 /**
  * Reads an exchange symbol, a broker's contract name or typed text, in any letter case. A month without a year is the
  * first such month from `referenceDate` on, and a month without a day is its monthly expiry. A single word that is not
@@ -103,10 +113,8 @@ function buildDerivative(parts: SymbolParts, referenceDate: string): Contract | 
 export function parseSymbol(text: string, referenceDate: string): Contract | null {
   if (text.length > MAX_SYMBOL_LENGTH) return null;
   const symbol = normalizeSymbol(text);
-  for (const pattern of DERIVATIVE_PATTERNS) {
-    const parts = pattern.exec(symbol)?.groups;
-    if (parts) return buildDerivative(parts, referenceDate);
-  }
+  const parts = matchDerivative(symbol);
+  if (parts) return buildDerivative(parts, referenceDate);
   const isStock = STOCK_SYMBOL_PATTERN.test(symbol) && !hasDerivativeMarker(symbol) && !isIndex(symbol);
   return isStock && symbol.length <= MAX_NAME_LENGTH ? createStockContract(symbol) : null;
 }

@@ -24,3 +24,12 @@ export function getContractKey(fillId: string): string {
 export function getContractDayKey(fillId: string): string {
   return fillId.slice(0, fillId.lastIndexOf('|'));
 }
+
+/** For a row without a trade id. It omits the seconds, which a spreadsheet drops when it saves a timestamp. */
+export function createContentIdentity(qty: number, value: number, secondOfDay: number): string {
+  return `${qty}@${value}@${Math.floor(secondOfDay / 60)}`;
+}
+
+export function hasContentIdentity(fillId: string): boolean {
+  return fillId.includes('@', fillId.lastIndexOf('|'));
+}

@@ -24,7 +24,7 @@ const OPTION_ROWS: readonly OptionRow[] = [
     choice: 'rematchesEditedTrades',
     getCount: (plan) => plan.rematchedEditCount,
     getTitle: (count) => `Rebuild ${formatCount(count, 'trade')} you edited`,
-    subtitle: 'This file changes their fills. Notes, tags and stop-loss stay. If off, those contracts are left out.',
+    subtitle: 'This file changes their fills. Notes, tags and stop-loss stay.',
   },
   {
     choice: 'replacesManualTrades',
@@ -36,7 +36,7 @@ const OPTION_ROWS: readonly OptionRow[] = [
     choice: 'replacesOtherReports',
     getCount: (plan) => plan.otherReportFillCount,
     getTitle: () => 'Replace days from another report',
-    subtitle: 'Some days came from this broker’s other report. Use this file for them instead.',
+    subtitle: 'Some days are already in from this broker’s other report',
   },
   {
     choice: 'restoresDeletedTrades',

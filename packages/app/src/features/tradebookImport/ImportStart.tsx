@@ -35,13 +35,13 @@ export function ImportStart({ onPickFile }: { onPickFile: () => void }): ReactNo
             icon={FileSpreadsheet}
             iconColor="accent"
             title="Download your tradebook"
-            subtitle="Look under Reports at your broker. CSV and Excel both work."
+            subtitle="CSV or Excel, from your broker’s reports"
           />
           <ListRow
             icon={ShieldCheck}
             iconColor="long"
             title="Niyam reads it on this phone"
-            subtitle="No broker login or upload. You check the trades before they’re saved."
+            subtitle="No broker login, and no file upload"
           />
         </ListCard>
         <SectionHeader title="Supported reports" isInList />

@@ -3,6 +3,7 @@ import type { ImportPlan } from '@niyam/core/tradebook/planning/planImport';
 import type { Tradebook } from '@niyam/core/tradebook/reading/parseTradebook';
 import type { FileActions } from './ImportFailure';
 
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Columns3 from 'lucide-react-native/icons/columns-3';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useMemo } from 'react';
@@ -13,6 +14,7 @@ import { getFormatLabel } from '@niyam/core/tradebook/formats/format';
 import { calculateTradeTotals } from '@niyam/core/tradebook/planning/tradeTotals';
 
 import { useToday } from '../../state/clock';
+import { Banner } from '../../ui/Banner';
 import { TextButton } from '../../ui/Button';
 import { ListCard } from '../../ui/Card';
 import { FigureRow } from '../../ui/Figure';
@@ -28,6 +30,7 @@ export function PlanSummary({ tradebook, plan, onPickFile, onMapColumns }: PlanS
   const today = useToday();
   const totals = useMemo(() => calculateTradeTotals(plan.savedTrades), [plan]);
   const { format, fillCount, dateRange, skippedRows, mappedColumns } = tradebook;
+  const isUpToDate = plan.savedTrades.length + plan.questions.length + plan.pendingContractCount === 0;
   return (
     <>
       <ListCard>
@@ -49,6 +52,7 @@ export function PlanSummary({ tradebook, plan, onPickFile, onMapColumns }: PlanS
         )}
         {skippedRows.length > 0 && <FigureRow label="Rows skipped" value={formatInteger(skippedRows.length)} />}
       </TotalsCard>
+      {isUpToDate && <Banner color="accent" icon={CircleCheck} message="Your journal is up to date with this file." />}
     </>
   );
 }

@@ -37,10 +37,8 @@ export function QuestionCard({ question, answer, onSelect }: QuestionCardProps):
   const title = formatContract(contract) + (contract.expiry ? ` · ${formatShortDate(contract.expiry, today)}` : '');
   return (
     <Card gap={4}>
-      <Row align="flex-start">
-        <Text variant="strong" fill>
-          {title}
-        </Text>
+      <Row wrap gap={4} justify="space-between">
+        <Text variant="strong">{title}</Text>
         <Tag label={`${SIDE_LABELS[side]} ${formatInteger(Math.abs(netQty))}`} color={side} />
       </Row>
       <Text variant="caption">{describeQuestion(question, answer, today)}</Text>

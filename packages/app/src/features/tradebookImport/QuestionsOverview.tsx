@@ -4,6 +4,7 @@ import type { Answer, Question } from '@niyam/core/tradebook/planning/questions'
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 
 import { formatCount, formatInteger } from '@niyam/core/currency/format';
+import { formatShortDate } from '@niyam/core/time/format';
 import { answerRemainingQuestions } from '@niyam/core/tradebook/planning/questions';
 
 import { useToday } from '../../state/clock';
@@ -12,6 +13,7 @@ import { Card } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
 import { Row } from '../../ui/layout';
 import { SectionHeader } from '../../ui/SectionHeader';
+import { Text } from '../../ui/Text';
 import { ANSWER_LABELS } from './answerLabels';
 
 const BULK_ANSWER_TYPES = ['expiredWorthless', 'stillOpen', 'leaveOut'] as const;
@@ -34,11 +36,12 @@ export function QuestionsOverview({ questions, answers, onChange }: AnswersProps
   return (
     <>
       <Banner
-        message={`${formatCount(remainingCount, 'contract isn’t', 'contracts aren’t')} squared off in this file, or began before it. Tell us what happened so the P&L is right.`}
+        message={`${formatCount(remainingCount, 'contract isn’t', 'contracts aren’t')} squared off in this file. Tell us what happened, so your P&L is right.`}
       />
       {remainingCount > 1 && (
         <Card gap={4}>
           <SectionHeader title="Answer many at once" />
+          <Text variant="caption">{`First mark any that you opened before ${formatShortDate(questions[0]!.fileStartDate, today)}.`}</Text>
           <Row wrap gap={0} style={{ columnGap: 6 }}>
             {BULK_ANSWER_TYPES.map((type) => {
               const nextAnswers = answerRemainingQuestions(questions, answers, { type }, today);

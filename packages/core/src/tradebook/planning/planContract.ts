@@ -40,7 +40,12 @@ function countDuplicateTrades(
 }
 
 /** Matches one contract's stored and new fills again from the start, so the order of imports cannot matter. */
-export function planContract(fileContract: ContractFills, index: JournalIndex, choices: ImportChoices): ContractPlan {
+export function planContract(
+  fileContract: ContractFills,
+  fileStartDate: string,
+  index: JournalIndex,
+  choices: ImportChoices,
+): ContractPlan {
   const storedTrades = index.tradesByContractKey.get(fileContract.contractKey) ?? [];
   const storedFills = mergeFillParts(storedTrades.flatMap((trade) => trade.fills).filter((fill) => fill.origin));
   const { newFills, replacedFills, ...counts } = selectFills(fileContract.fills, storedFills, index, choices);
@@ -51,7 +56,7 @@ export function planContract(fileContract: ContractFills, index: JournalIndex, c
     ...newFills,
     ...replaceProvisionalFills(storedTrades, newFills, replacedFills),
   ];
-  const question = newFills.length > 0 ? createQuestion(fileContract, fills, newFills) : null;
+  const question = newFills.length > 0 ? createQuestion(fileContract, fills, newFills, fileStartDate) : null;
   const answer = question && choices.answers.get(question.contractKey);
   const needsAnswer = question !== null && !answer;
   const answerFill = question && answer && createAnswerFill(question, answer);

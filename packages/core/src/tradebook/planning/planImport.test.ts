@@ -82,6 +82,21 @@ describe('Importing several files', () => {
     expect(journal.describeTrades()).toEqual(['long 75: 825']);
   });
 
+  it('counts a day once after a spreadsheet has destroyed its trade ids', async () => {
+    const journal = await openImportedJournal(MONDAY_CSV, MONDAY_CSV.replace(/,11\d{4},/g, ',1.1E+15,'));
+
+    expect(journal.describeTrades()).toEqual(['long 75: 750']);
+  });
+
+  it('matches a monthly contract whose expiry day differs between files', async () => {
+    const journal = await openImportedJournal(
+      buildZerodhaCsv(buildZerodhaRow('buy', 75, 100, '11 09:30', { symbol: 'TCS27JANFUT', expiry: '2027-01-28' })),
+      buildZerodhaCsv(buildZerodhaRow('sell', 75, 110, '12 09:30', { symbol: 'TCS27JANFUT' })),
+    );
+
+    expect(journal.describeTrades()).toEqual(['long 75: 750']);
+  });
+
   it('closes a position that an earlier file opened', async () => {
     const journal = await openImportedJournal(
       buildZerodhaCsv(MONDAY_BUY),

@@ -58,7 +58,7 @@ export async function planImport(
   await processInBatches(
     tradebook.contracts,
     scaleProgress(reportProgress, 0, 0.4),
-    (fileContract) => contractPlans.push(planContract(fileContract, index, choices)),
+    (fileContract) => contractPlans.push(planContract(fileContract, tradebook.dateRange.startDate, index, choices)),
     CONTRACT_BATCH_SIZE,
   );
 

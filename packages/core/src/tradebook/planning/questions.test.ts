@@ -64,7 +64,7 @@ describe('A contract that does not end flat', () => {
     expect(listAnswerTypes((await listQuestions(symbol))[0]!, TEST_DATE)).toEqual(expected);
   });
 
-  it('refuses an opening date that is not before the contract’s first fill', async () => {
+  it('refuses an opening date that is not before the file’s first day', async () => {
     const schema = createAnswerFormSchema((await listQuestions('TCS'))[0]!);
 
     expect(schema.safeParse({ pricePaise: '10', date: '2027-01-11' }).error?.issues).toMatchObject([

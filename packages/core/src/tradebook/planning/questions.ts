@@ -6,7 +6,8 @@ import { z } from 'zod';
 import { positiveAmountField } from '../../forms/fields';
 import { MAX_AMOUNT_PAISE, MAX_QUANTITY } from '../../limits';
 import { MARKET_OPEN_MINUTE } from '../../marketData/tradingCalendar';
-import { DAY_MS, getIstDate, getIstTimeMs } from '../../time/ist';
+import { addToDate } from '../../time/calendar';
+import { getIstTimeMs } from '../../time/ist';
 import { isOption } from '../../trades/contract';
 import { getSettlementTimeMs } from '../../trades/manualFills';
 import { createFillId } from '../fillIds';
@@ -23,6 +24,7 @@ export type AnswerType = Answer['type'];
 export interface Question extends KeyedContract {
   /** Positive for a long position and negative for a short one. */
   netQty: number;
+  fileStartDate: string;
   firstNewFill: Fill;
   lastFillAt: number;
   fillCount: number;
@@ -33,16 +35,17 @@ export function createQuestion(
   { contractKey, contract }: KeyedContract,
   fills: readonly Fill[],
   newFills: readonly Fill[],
+  fileStartDate: string,
 ): Question | null {
   const netQty = calculateNetQuantity(fills);
   if (netQty === 0) return null;
   const firstNewFill = newFills.reduce((earliest, fill) => (fill.at < earliest.at ? fill : earliest));
   const lastFillAt = fills.reduce((timeMs, fill) => Math.max(timeMs, fill.at), 0);
-  return { contractKey, contract, netQty, firstNewFill, lastFillAt, fillCount: fills.length };
+  return { contractKey, contract, netQty, fileStartDate, firstNewFill, lastFillAt, fillCount: fills.length };
 }
 
-export function getLatestOpeningDate({ firstNewFill }: Question): string {
-  return getIstDate(firstNewFill.at - DAY_MS);
+export function getLatestOpeningDate({ fileStartDate }: Question): string {
+  return addToDate(fileStartDate, -1, 'days');
 }
 
 function isExpired({ contract }: Question, today: string): boolean {
@@ -68,9 +71,7 @@ export function createAnswerFormSchema(
       (paise) => paise <= maxPricePaise,
       'Quantity × price is over 1,000 crore rupees',
     ),
-    date: z.iso
-      .date()
-      .refine((date) => date <= getLatestOpeningDate(question), 'Choose a day before its first trade here'),
+    date: z.iso.date().refine((date) => date <= getLatestOpeningDate(question), 'Choose a day before this file starts'),
   });
 }
 

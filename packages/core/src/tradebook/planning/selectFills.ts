@@ -3,7 +3,7 @@ import type { ImportChoices } from './choices';
 import type { JournalIndex } from './journalIndex';
 
 import { groupBy, sumBy } from '../../collections/arrays';
-import { getContractDayKey } from '../fillIds';
+import { getContractDayKey, hasContentIdentity } from '../fillIds';
 
 export interface FillSelection {
   newFills: Fill[];
@@ -14,14 +14,18 @@ export interface FillSelection {
   otherReportFillCount: number;
 }
 
+/** Ids are comparable within one scheme. A copy of a report whose trade ids a spreadsheet destroyed has its own. */
+function getIdScheme(dayFills: readonly Fill[]): string {
+  return `${dayFills[0]?.origin?.report} ${dayFills.every(({ id }) => hasContentIdentity(id))}`;
+}
+
 function selectDayFills(
   fileFills: Fill[],
   storedFills: Fill[],
   deletedIds: ReadonlySet<string>,
   choices: ImportChoices,
 ): FillSelection {
-  const report = fileFills[0]?.origin?.report;
-  if (storedFills.some((fill) => fill.origin?.report !== report)) {
+  if (storedFills.length > 0 && getIdScheme(storedFills) !== getIdScheme(fileFills)) {
     const [newFills, replacedFills] = choices.replacesOtherReports ? [fileFills, storedFills] : [[], []];
     return { newFills, replacedFills, deletedFillCount: 0, otherReportFillCount: fileFills.length };
   }

@@ -1,7 +1,8 @@
 import type { Fill, Trade } from '../../trades/schema';
 import type { FillGroup } from '../matchFills';
 
-import { groupBy } from '../../collections/arrays';
+import { findLowerBound, groupBy } from '../../collections/arrays';
+import { getDayNumber } from '../../time/ist';
 import { isOpeningAnswerFill } from './questions';
 import { isSuggestedSpreadId } from './spreads';
 
@@ -23,6 +24,13 @@ export function findNearestGroup(trade: Trade, groups: readonly FillGroup[]): Fi
   return candidates.sort((left, right) => getDistanceMs(left) - getDistanceMs(right))[0];
 }
 
+/** The groups that overlap a day, or all of them if none does. `groups` are in time order. */
+function listGroupsOpenOn(groups: readonly FillGroup[], dayNumber: number): readonly FillGroup[] {
+  const startIndex = findLowerBound(groups, dayNumber, (group) => getDayNumber(group.at(-1)!.at));
+  const endIndex = findLowerBound(groups, dayNumber + 1, (group) => getDayNumber(group[0].at));
+  return startIndex < endIndex ? groups.slice(startIndex, endIndex) : groups;
+}
+
 /** Assigns each of `storedTrades` to the group that holds its first surviving fill. Omits the unchanged trades. */
 export function listSuccessors(storedTrades: readonly Trade[], groups: readonly FillGroup[]): Successor[] {
   if (storedTrades.length === 0) return groups.map((fills) => ({ fills, predecessors: [] }));
@@ -32,7 +40,7 @@ export function listSuccessors(storedTrades: readonly Trade[], groups: readonly 
 
   const tradesByGroup = groupBy(storedTrades, (trade) => {
     const survivingFill = trade.fills.find(({ id }) => groupsByFillId.has(id));
-    if (!survivingFill) return findNearestGroup(trade, groups);
+    if (!survivingFill) return findNearestGroup(trade, listGroupsOpenOn(groups, getDayNumber(trade.entryAt)));
     return groupsByFirstFillId.get(trade.fills[0]!.id) ?? groupsByFillId.get(survivingFill.id);
   });
 

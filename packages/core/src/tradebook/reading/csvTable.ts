@@ -6,7 +6,14 @@ import Papa from 'papaparse';
 
 import { sumBy } from '../../collections/arrays';
 import { UserFacingError } from '../../errors';
-import { appendRow, createFileTypeError, createRowLimitError, EXCEL_ROW_COUNT } from './table';
+import {
+  appendRow,
+  checkRowCount,
+  createFileTypeError,
+  EXCEL_ROW_COUNT,
+  MAX_COLUMN_COUNT,
+  MAX_ROW_COUNT,
+} from './table';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const CHUNK_LENGTH = 2 ** 16;
@@ -24,11 +31,19 @@ function detectDelimiter(sample: string): string {
   return DELIMITERS[cellCounts.indexOf(Math.max(...cellCounts))]!;
 }
 
-/** Parses in chunks, so that the screen stays responsive and a file past the row limit fails early. */
+/** Matches a line that has a digit and at least five cells. */
+function createTradeLinePattern(delimiter: string): RegExp {
+  return new RegExp(`^(?=.*?\\d)(?:[^${delimiter}\\r\\n]*[${delimiter}]){4}`, 'gm');
+}
+
+/** Parses in chunks, so that the screen stays responsive. */
 export async function parseCsvTable(fileText: string, reportProgress: ProgressReporter): Promise<Table> {
+  const delimiter = detectDelimiter(fileText.slice(0, SAMPLE_LENGTH));
+  checkRowCount(fileText, /\r\n?|\n/g, EXCEL_ROW_COUNT);
+  checkRowCount(fileText, createTradeLinePattern(delimiter), MAX_ROW_COUNT);
+
   // Papa Parse accepts one kind of line ending, and its cursor does not count a byte order mark.
   const text = fileText.replace(/\r\n?/g, '\n').replaceAll(Papa.BYTE_ORDER_MARK, '');
-  const delimiter = detectDelimiter(text.slice(0, SAMPLE_LENGTH));
   const table: Table = [];
   let rowNumber = 0;
   let offset = 0;
@@ -43,13 +58,13 @@ export async function parseCsvTable(fileText: string, reportProgress: ProgressRe
     if (!lastRow) throw createFileTypeError();
 
     for (const { data, errors } of rows) {
-      if (rowNumber++ > EXCEL_ROW_COUNT) throw createRowLimitError();
+      rowNumber++;
       if (errors.length > 0) {
         throw new UserFacingError(
           `Row ${rowNumber} has a stray quotation mark. Remove it, or download the file again.`,
         );
       }
-      appendRow(table, rowNumber, data);
+      appendRow(table, rowNumber, data.slice(0, MAX_COLUMN_COUNT));
     }
     offset = isLastChunk ? text.length : offset + lastRow.meta.cursor;
   }

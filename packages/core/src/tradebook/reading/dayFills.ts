@@ -6,7 +6,7 @@ import { groupBy, sumBy } from '../../collections/arrays';
 import { MARKET_OPEN_MINUTE, SETTLEMENT_MINUTE } from '../../marketData/tradingCalendar';
 import { getIstTimeMs } from '../../time/ist';
 import { prorateValue } from '../../trades/fills';
-import { createFillId } from '../fillIds';
+import { createContentIdentity, createFillId } from '../fillIds';
 
 function hasQuantity(row: ParsedRow): boolean {
   return row.executions.some((execution) => execution.qty > 0);
@@ -47,8 +47,7 @@ function createFills(rows: readonly ParsedRow[], format: TradebookFormat, daySta
 
     for (const { side, qty, value } of executions) {
       if (qty === 0) continue;
-      // Content omits the seconds, which a spreadsheet drops when it saves a timestamp.
-      const identity = `${side[0]}${tradeId ?? `${qty}@${value}@${Math.floor(secondOfDay / 60)}`}`;
+      const identity = `${side[0]}${tradeId ?? createContentIdentity(qty, value, secondOfDay)}`;
       const occurrenceIndex = occurrenceCounts.get(identity) ?? 0;
       occurrenceCounts.set(identity, occurrenceIndex + 1);
       const fillCharges = prorateValue(remainingCharges, qty, remainingQty);

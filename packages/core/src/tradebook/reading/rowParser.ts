@@ -7,6 +7,8 @@ import { sumBy } from '../../collections/arrays';
 import { memoize } from '../../collections/memoize';
 import { UserFacingError } from '../../errors';
 import { MAX_AMOUNT_PAISE, MAX_NAME_LENGTH, MAX_QUANTITY } from '../../limits';
+import { isMonthlySymbol } from '../../marketData/symbols';
+import { getMonth } from '../../time/calendar';
 import { createContractKey } from '../fillIds';
 import { parseExchange, parseId, parseNumber, parsePaise, parseSide, throwCellError } from './cellValues';
 import { parseDate, parseSecondOfDay } from './dateCells';
@@ -70,12 +72,14 @@ export function createRowParser(broker: string, dateOrder: DateOrder): (row: Sou
 
   function readKeyedContract({ rowNumber, expiryText }: SourceRow, text: TextRow, date: string): KeyedContract {
     // The trade's month decides the year of a symbol that has none.
-    const cacheKey = `${text.symbol}|${expiryText}|${text.strike}|${text.optionType}|${date.slice(0, 7)}`;
+    const cacheKey = `${text.symbol}|${expiryText}|${text.strike}|${text.optionType}|${getMonth(date)}`;
     let keyedContract = contractCache.get(cacheKey);
     if (!keyedContract) {
       const expiry = expiryText ? readDate(rowNumber, expiryText, 'an expiry date') : null;
       const contract = readContract(text, date, expiry) ?? throwCellError(rowNumber, text.symbol, EXPECTED_CONTRACT);
-      keyedContract = { contract, contractKey: createContractKey(broker, contract) };
+      // Files disagree on a monthly's day when the exchange moves it or it is calculated, so its key has only the month.
+      const keyExpiry = contract.expiry && isMonthlySymbol(text.symbol) ? getMonth(contract.expiry) : contract.expiry;
+      keyedContract = { contract, contractKey: createContractKey(broker, { ...contract, expiry: keyExpiry }) };
       contractCache.set(cacheKey, keyedContract);
     }
     return keyedContract;

@@ -9,6 +9,8 @@ export const MAX_TITLE_ROW_COUNT = 100;
 export const MAX_TABLE_ROW_COUNT = MAX_ROW_COUNT + 2 * MAX_TITLE_ROW_COUNT;
 /** A spreadsheet can save every row of a sheet, however few have content. */
 export const EXCEL_ROW_COUNT = 2 ** 20;
+/** Further columns are ignored. */
+export const MAX_COLUMN_COUNT = 200;
 
 export interface TableRow {
   /** From 1, as a spreadsheet numbers it. */
@@ -36,6 +38,14 @@ export function createFileTypeError(): UserFacingError {
   return new UserFacingError(
     'This file is damaged, or isn’t a CSV (UTF-8) or Excel file. Download your tradebook again as CSV or XLSX.',
   );
+}
+
+/** Counts rows in unparsed `text` by the global `rowPattern`, which is many times faster than parsing them. */
+export function checkRowCount(text: string, rowPattern: RegExp, maxCount: number): void {
+  const pattern = new RegExp(rowPattern);
+  for (let count = 1; pattern.test(text); count++) {
+    if (count > maxCount) throw createRowLimitError();
+  }
 }
 
 export function appendRow(table: Table, rowNumber: number, cells: readonly string[]): void {

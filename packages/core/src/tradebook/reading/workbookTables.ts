@@ -7,10 +7,8 @@ import { read } from '@e965/xlsx';
 import { UserFacingError } from '../../errors';
 import { processInBatches, scaleProgress } from '../progress';
 import { createSlicePacker, listSlicesBySheet } from './sheetSlices';
-import { appendRow, createFileTypeError } from './table';
+import { appendRow, createFileTypeError, MAX_COLUMN_COUNT } from './table';
 import { readZipEntries } from './zipEntries';
-
-const MAX_COLUMN_COUNT = 200;
 
 function readWorkbook(bytes: Uint8Array): WorkBook {
   try {

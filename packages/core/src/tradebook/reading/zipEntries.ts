@@ -25,8 +25,8 @@ export function checkUnzippedSize(byteCount: number): void {
   if (byteCount > MAX_UNZIPPED_MEGABYTES * MEGABYTE) throw createLimitError(`${MAX_UNZIPPED_MEGABYTES} MB unzipped`);
 }
 
-function checkDeclaredRowCount(firstChunk: string): void {
-  const rowCount = Number(LAST_ROW_PATTERN.exec(firstChunk)?.[1]);
+function checkDeclaredRowCount(firstChunk: Uint8Array): void {
+  const rowCount = Number(LAST_ROW_PATTERN.exec(strFromU8(firstChunk.subarray(0, CHUNK_BYTES), true))?.[1]);
   if (rowCount > MAX_TABLE_ROW_COUNT && rowCount !== EXCEL_ROW_COUNT) throw createRowLimitError();
 }
 
@@ -46,15 +46,15 @@ function readDeclaredSizes(bytes: Uint8Array): Map<string, number> {
 
 /** A declared size can be false, so inflation stops as soon as it is exceeded. */
 function inflateEntry(file: UnzipFile, declaredSize: number, entries: ZipEntries): void {
-  const chunks: string[] = [];
+  const chunks: Uint8Array[] = [];
   let size = 0;
   file.ondata = (error, bytes, isFinal): void => {
     if (error) throw error;
     size += bytes.length;
     if (size > declaredSize || (isFinal && size < declaredSize)) throw createFileTypeError();
-    chunks.push(strFromU8(bytes, true));
-    if (size === bytes.length) checkDeclaredRowCount(chunks.join(''));
-    if (isFinal) entries.set(file.name, chunks.join(''));
+    chunks.push(bytes);
+    if (size === bytes.length) checkDeclaredRowCount(bytes);
+    if (isFinal) entries.set(file.name, chunks.map((chunk) => strFromU8(chunk, true)).join(''));
   };
   file.start();
 }
