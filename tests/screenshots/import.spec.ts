@@ -1,7 +1,7 @@
 import type { TradeOptions } from '@niyam/core/testing/tradeBuilders';
 import type { AppDriver } from '../support/appDriver';
 
-import { buildKiteCsv, buildZerodhaCsv, buildZerodhaRow } from '@niyam/core/testing/tradebookFixtures';
+import { buildZerodhaCsv, buildZerodhaRow } from '@niyam/core/testing/tradebookFixtures';
 import { buildTrade } from '@niyam/core/testing/tradeBuilders';
 import { buildStoredGoal } from '@niyam/core/testing/wealthBuilders';
 

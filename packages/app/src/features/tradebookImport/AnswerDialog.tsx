@@ -6,7 +6,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import { formatAmountInput, formatInteger } from '@niyam/core/currency/format';
-import { createAnswerFormSchema, getLatestOpeningDate } from '@niyam/core/tradebook/planning/questions';
+import {
+  createAnswerFormSchema,
+  getLatestOpeningDate,
+  suggestOpeningDate,
+} from '@niyam/core/tradebook/planning/questions';
 import { formatContract, isOption } from '@niyam/core/trades/contract';
 
 import { Button } from '../../ui/Button';
@@ -33,12 +37,11 @@ function getPrompt({ contract, netQty }: Question, type: PriceRequest['type']): 
 }
 
 function AnswerForm({ question, type, previousAnswer, onAnswer }: AnswerFormProps): ReactNode {
-  const latestDate = getLatestOpeningDate(question);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(createAnswerFormSchema(question)),
     defaultValues: {
       pricePaise: previousAnswer?.type === type ? formatAmountInput(previousAnswer.pricePaise) : '',
-      date: previousAnswer?.type === 'openedEarlier' ? previousAnswer.date : latestDate,
+      date: previousAnswer?.type === 'openedEarlier' ? previousAnswer.date : suggestOpeningDate(question),
     },
   });
   const submitAnswer = (): void => void handleSubmit((values) => onAnswer({ type, ...values }))();
@@ -54,7 +57,9 @@ function AnswerForm({ question, type, previousAnswer, onAnswer }: AnswerFormProp
         autoFocus
         onSubmit={submitAnswer}
       />
-      {type === 'openedEarlier' && <DateField control={control} name="date" label="Opened on" maxDate={latestDate} />}
+      {type === 'openedEarlier' && (
+        <DateField control={control} name="date" label="Opened on" maxDate={getLatestOpeningDate(question)} />
+      )}
       <Button label="Save answer" onPress={submitAnswer} />
     </>
   );

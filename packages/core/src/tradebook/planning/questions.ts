@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import { positiveAmountField } from '../../forms/fields';
 import { MAX_AMOUNT_PAISE, MAX_QUANTITY } from '../../limits';
-import { MARKET_OPEN_MINUTE } from '../../marketData/tradingCalendar';
+import { isTradingDay, MARKET_OPEN_MINUTE } from '../../marketData/tradingCalendar';
 import { addToDate } from '../../time/calendar';
 import { getIstTimeMs } from '../../time/ist';
 import { isOption } from '../../trades/contract';
@@ -46,6 +46,12 @@ export function createQuestion(
 
 export function getLatestOpeningDate({ fileStartDate }: Question): string {
   return addToDate(fileStartDate, -1, 'days');
+}
+
+export function suggestOpeningDate(question: Question): string {
+  let date = getLatestOpeningDate(question);
+  while (!isTradingDay(date)) date = addToDate(date, -1, 'days');
+  return date;
 }
 
 function isExpired({ contract }: Question, today: string): boolean {

@@ -46,7 +46,7 @@ export function listSuccessors(storedTrades: readonly Trade[], groups: readonly 
 
   return groups.flatMap((fills) => {
     const predecessors = tradesByGroup.get(fills) ?? [];
-    const storedFills = predecessors.length === 1 ? predecessors[0]!.fills : [];
+    const storedFills = predecessors.length === 1 ? predecessors[0].fills : [];
     const isUnchanged = storedFills.length === fills.length && hasPrefix(fills, storedFills);
     return isUnchanged ? [] : { fills, predecessors };
   });

@@ -2,7 +2,6 @@ import type { ProgressReporter } from '../progress';
 import type { Table } from './table';
 
 import { UserFacingError } from '../../errors';
-import { scaleProgress } from '../progress';
 import { parseCsvTable } from './csvTable';
 import { createFileTypeError, createLimitError, MEGABYTE } from './table';
 

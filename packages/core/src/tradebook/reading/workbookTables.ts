@@ -28,7 +28,7 @@ function getCellText(cell: CellObject | undefined): string {
 function appendSheetRows(table: Table, sheet: WorkSheet | undefined): Table {
   // SheetJS omits a sheet that it cannot parse.
   if (!sheet) throw createFileTypeError();
-  for (const [rowIndex, cells] of Object.entries((sheet['!data'] ?? []) as CellObject[][])) {
+  for (const [rowIndex, cells] of Object.entries(sheet['!data'] ?? [])) {
     appendRow(table, Number(rowIndex) + 1, Array.from(cells.slice(0, MAX_COLUMN_COUNT), getCellText));
   }
   return table;
