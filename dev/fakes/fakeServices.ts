@@ -1,6 +1,7 @@
 import type { Services } from '@niyam/app/services/services';
 import type { MemoryStorage } from '@niyam/core/testing/memoryStorage';
 import type { FakeClock } from '@niyam/core/testing/time';
+import type { FakeAuthentication } from './fakeAuthentication';
 import type { FakeCloud } from './fakeCloud';
 import type { FakeConnectivity } from './fakeConnectivity';
 import type { FakeFiles } from './fakeFiles';
@@ -9,6 +10,7 @@ import type { FakeNotifications } from './fakeNotifications';
 import { createMemoryStorage } from '@niyam/core/testing/memoryStorage';
 import { createFakeClock } from '@niyam/core/testing/time';
 
+import { createFakeAuthentication } from './fakeAuthentication';
 import { createFakeCloud } from './fakeCloud';
 import { createFakeConnectivity } from './fakeConnectivity';
 import { createFakeFiles } from './fakeFiles';
@@ -19,6 +21,7 @@ export interface FakeServices extends Services {
   clock: FakeClock;
   notifications: FakeNotifications;
   files: FakeFiles;
+  deviceAuthentication: FakeAuthentication;
   connectivity: FakeConnectivity;
   cloud: FakeCloud;
 }
@@ -29,6 +32,7 @@ export function createFakeServices(): FakeServices {
     clock: createFakeClock(),
     notifications: createFakeNotifications(),
     files: createFakeFiles(),
+    deviceAuthentication: createFakeAuthentication(),
     connectivity: createFakeConnectivity(),
     cloud: createFakeCloud(),
     haptics: { playImpact: () => undefined, playSelection: () => undefined },

@@ -1,7 +1,9 @@
+import type { AppStateStatus } from 'react-native';
 import type { FakeServices } from '../fakes/fakeServices';
 import type { StorageSeed } from '../sampleData/seedStorage';
 
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { App } from '@niyam/app/App';
 
@@ -10,7 +12,10 @@ import { seedStorage } from '../sampleData/seedStorage';
 
 configure({ asyncUtilTimeout: 15_000 });
 
+const addAppStateListener = jest.spyOn(AppState, 'addEventListener');
+
 async function mountApp(services: FakeServices) {
+  addAppStateListener.mockClear();
   render(<App services={services} />);
   await waitFor(() => expect(screen.queryByText('Opening your journal')).not.toBeOnTheScreen());
 }
@@ -34,6 +39,11 @@ export async function runAndSettle(action: () => void) {
     action();
     await new Promise((resolve) => setTimeout(resolve, 0));
   });
+}
+
+/** Moves the app to the foreground, the background or the iOS task switcher. */
+export async function setAppState(status: AppStateStatus) {
+  await runAndSettle(() => addAppStateListener.mock.calls.forEach(([, listener]) => listener(status)));
 }
 
 export async function pressControl(name: string | RegExp, role = 'button') {

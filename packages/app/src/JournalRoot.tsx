@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { atom, useAtomValue } from 'jotai';
 
+import { useAppLock } from './features/privacy/useAppLock';
 import { useReminderSchedule } from './features/settings/useReminderSchedule';
 import { useAutoSync } from './features/sync/useAutoSync';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -10,6 +11,7 @@ import { useConnectivitySubscription } from './state/connectivity';
 import { ThemeProvider } from './theme/ThemeProvider';
 import { AmountsHiddenContext } from './ui/amountMask';
 import { ConfirmationHost } from './ui/dialog/ConfirmationHost';
+import { LockCover } from './ui/LockCover';
 import { ToastHost } from './ui/ToastHost';
 
 const themePreferenceAtom = atom((get) => get(deviceStateAtom).theme);
@@ -20,6 +22,7 @@ function BackgroundTasks(): ReactNode {
   useConnectivitySubscription();
   useReminderSchedule();
   useAutoSync();
+  useAppLock();
   return null;
 }
 
@@ -31,8 +34,10 @@ export function JournalRoot(): ReactNode {
     <ThemeProvider preference={themePreference}>
       <AmountsHiddenContext value={areAmountsHidden}>
         <BackgroundTasks />
-        <RootNavigator />
-        <ToastHost />
+        <LockCover>
+          <RootNavigator />
+          <ToastHost />
+        </LockCover>
         <ConfirmationHost />
       </AmountsHiddenContext>
     </ThemeProvider>

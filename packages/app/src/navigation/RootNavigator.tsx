@@ -14,6 +14,7 @@ import { insightScreens } from '../features/insights/screens';
 import { journalScreens } from '../features/journal/screens';
 import { netWorthScreens } from '../features/netWorth/screens';
 import { onboardingScreens } from '../features/onboarding/screens';
+import { privacyScreens } from '../features/privacy/screens';
 import { reportScreens } from '../features/reports/screens';
 import { settingsScreens } from '../features/settings/screens';
 import { syncScreens } from '../features/sync/screens';
@@ -48,6 +49,7 @@ const RootStack = createNativeStackNavigator({
         ...insightScreens,
         ...journalScreens,
         ...netWorthScreens,
+        ...privacyScreens,
         ...reportScreens,
         ...settingsScreens,
         ...syncScreens,

@@ -1,6 +1,7 @@
 import type { KeyValueStorage } from '@niyam/core/storage/keyValueStorage';
 import type { Clock } from '@niyam/core/time/clock';
 import type { Cloud } from './cloud';
+import type { DeviceAuthentication } from './deviceAuthentication';
 import type { Files } from './files';
 import type { Notifications } from './notifications';
 
@@ -16,6 +17,7 @@ export interface Services {
   notifications: Notifications;
   files: Files;
   connectivity: Connectivity;
+  deviceAuthentication: DeviceAuthentication;
   /** Null when no Firebase project is configured. */
   cloud: Cloud | null;
   haptics: { playImpact: () => void; playSelection: () => void };

@@ -3,7 +3,6 @@ import { atomWithRefresh } from 'jotai/utils';
 
 import { getIstDate, MINUTE_MS } from '@niyam/core/time/ist';
 
-import { subscribeToForeground } from './foreground';
 import { servicesAtom } from './store';
 
 const POLL_INTERVAL_MS = 1_000;
@@ -16,11 +15,7 @@ export const currentMinuteAtom = atomWithRefresh(
 currentMinuteAtom.onMount = (refresh) => {
   refresh();
   const interval = setInterval(() => refresh(), POLL_INTERVAL_MS);
-  const unsubscribe = subscribeToForeground(refresh);
-  return () => {
-    clearInterval(interval);
-    unsubscribe();
-  };
+  return () => clearInterval(interval);
 };
 
 /** Changes at midnight IST while the app is open. */

@@ -19,7 +19,7 @@ export function SearchBar({
   onClose: () => void;
 }): ReactNode {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, name: themeName } = useTheme();
   useBackButton(onClose);
   return (
     <Row style={styles.bar}>
@@ -27,6 +27,7 @@ export function SearchBar({
       <TextInput
         accessibilityLabel="Search trades"
         placeholder="Contract, tag or note"
+        keyboardAppearance={themeName}
         placeholderTextColor={colors.textMuted}
         autoFocus
         autoCorrect={false}

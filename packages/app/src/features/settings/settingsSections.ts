@@ -13,6 +13,7 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Info from 'lucide-react-native/icons/info';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Percent from 'lucide-react-native/icons/percent';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Tags from 'lucide-react-native/icons/tags';
 import Timer from 'lucide-react-native/icons/timer';
 
@@ -21,6 +22,7 @@ import { BROKER_LABELS } from '@niyam/core/marketData/brokers';
 import { formatReminderTime } from '@niyam/core/settings/reminder';
 
 import { AiConsentRow, EraseRow, ExportRow, ThemeRow } from './actionRows';
+import { AppLockRow } from './AppLockRow';
 
 type Routes = ReactNavigation.RootParamList;
 type RouteWithoutParams = { [Name in keyof Routes]: undefined extends Routes[Name] ? Name : never }[keyof Routes];
@@ -98,6 +100,14 @@ export const SETTINGS_SECTIONS: { title: string; rows: (LinkRow | ComponentType)
       { title: 'Restore a backup', icon: ArchiveRestore, iconColor: 'profit', route: 'Restore' },
     ],
   },
-  { title: 'Privacy', rows: [AiConsentRow, EraseRow] },
+  {
+    title: 'Privacy',
+    rows: [
+      AppLockRow,
+      AiConsentRow,
+      { title: 'What leaves your phone', icon: ShieldCheck, iconColor: 'long', route: 'Privacy' },
+      EraseRow,
+    ],
+  },
   { title: 'App', rows: [ThemeRow, { title: 'About Niyam', icon: Info, iconColor: 'text', route: 'About' }] },
 ];

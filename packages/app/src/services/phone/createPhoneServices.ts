@@ -7,6 +7,7 @@ import BootSplash from 'react-native-bootsplash';
 import { trigger } from 'react-native-haptic-feedback';
 
 import { createLazyCloud } from '../cloud';
+import { phoneAuthentication } from './phoneAuthentication';
 import { phoneFiles } from './phoneFiles';
 import { phoneNotifications } from './phoneNotifications';
 
@@ -24,6 +25,7 @@ export function createPhoneServices(project: FirebaseProject | null): Services {
     clock: { getTime: Date.now },
     notifications: phoneNotifications,
     files: phoneFiles,
+    deviceAuthentication: phoneAuthentication,
     connectivity: createConnectivity(),
     cloud: project && createLazyCloud(async () => (await import('./phoneCloud')).createPhoneCloud(project)),
     haptics: { playImpact: () => trigger('impactLight'), playSelection: () => trigger('selection') },

@@ -11,6 +11,7 @@ import { DURATIONS_MS, RADII, SPACING } from '../../theme/tokens';
 import { createThemedStyles, useTheme } from '../../theme/useTheme';
 import { IconButton } from '../IconButton';
 import { Row } from '../layout';
+import { LockCover } from '../LockCover';
 import { Text } from '../Text';
 
 // The library's types rely on `defaultProps` to make its props optional, which React 19's types no longer apply.
@@ -50,41 +51,44 @@ export function Dialog({ title, isOpen, onClose, onHidden, children }: DialogPro
       deviceWidth={frame.width}
       deviceHeight={frame.height}
       statusBarTranslucent
-      style={{
-        marginHorizontal: SPACING.screen,
-        marginTop: insets.top + SPACING.screen,
-        marginBottom: insets.bottom + SPACING.screen,
-      }}
+      style={styles.modal}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={insets.top + 2 * SPACING.screen}
-        style={styles.container}
-      >
-        <View aria-modal style={styles.dialog}>
-          <Row style={styles.header}>
-            <Text variant="value" role="heading" fill>
-              {title}
-            </Text>
-            <IconButton icon={X} label="Dismiss" onPress={onClose} />
-          </Row>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
+      <LockCover>
+        <KeyboardAvoidingView behavior="padding" style={styles.container}>
+          <View
+            aria-modal
+            style={[
+              styles.dialog,
+              { marginTop: insets.top + SPACING.screen, marginBottom: insets.bottom + SPACING.screen },
+            ]}
           >
-            {children}
-          </ScrollView>
-        </View>
-      </KeyboardAvoidingView>
+            <Row style={styles.header}>
+              <Text variant="value" role="heading" fill>
+                {title}
+              </Text>
+              <IconButton icon={X} label="Dismiss" onPress={onClose} />
+            </Row>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          </View>
+        </KeyboardAvoidingView>
+      </LockCover>
     </Modal>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  // A modal is its own window above the app, so it fills the screen and has its own LockCover.
+  modal: { margin: 0 },
   container: { flex: 1, justifyContent: 'center', pointerEvents: 'box-none' },
   dialog: {
     flexShrink: 1,
+    marginHorizontal: SPACING.screen,
     borderRadius: RADII.card,
     borderWidth: 1,
     borderColor: colors.border,

@@ -57,7 +57,7 @@ export function TextField<Values extends FieldValues>({
   onChangeText,
   ...inputOptions
 }: TextFieldProps<Values>): ReactNode {
-  const { colors } = useTheme();
+  const { colors, name: themeName } = useTheme();
   const { fontScale } = useWindowDimensions();
   const maskText = useAmountMask();
   const {
@@ -112,6 +112,7 @@ export function TextField<Values extends FieldValues>({
               onSubmitEditing: onSubmit ?? (() => KeyboardController.setFocusTo('next')),
             })}
             placeholder={placeholder && maskText(placeholder)}
+            keyboardAppearance={themeName}
             placeholderTextColor={colors.textMuted}
             underlineStyle={styles.underline}
             style={[
