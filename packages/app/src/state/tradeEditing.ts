@@ -21,7 +21,7 @@ function getEditContext(get: Getter, nowMs: number): TradeEditContext {
 export const tradeEditContextAtom = atom((get) => getEditContext(get, get(currentMinuteAtom)));
 
 // The context is read inside the queue, so a goal that the previous save achieved receives nothing from this one.
-const runTradeTransactionAtom = atom(null, (get, _set, action: TradeAction) =>
+export const runTradeTransactionAtom = atom(null, (get, _set, action: TradeAction) =>
   get(recordStoreAtom).runTransaction((transaction) => action(transaction, getEditContext(get, transaction.nowMs))),
 );
 

@@ -1,31 +1,20 @@
 import type { ReactNode } from 'react';
 
 import { useNavigation } from '@react-navigation/native';
-import { atom, useAtomValue } from 'jotai';
+import { useAtomValue } from 'jotai';
 import Target from 'lucide-react-native/icons/target';
 
 import { formatAmount, formatPercent } from '@niyam/core/currency/format';
-import { sumAutoContributions } from '@niyam/core/goals/contributions';
 import { calculateProgress, selectTopGoals } from '@niyam/core/goals/goals';
-import { convertDateToDayNumber } from '@niyam/core/time/ist';
-import { getPositionsClosedOn } from '@niyam/core/trades/positionIndex';
 
 import { RingGroup } from '../../charts/render/Ring';
-import { todayAtom } from '../../state/clock';
 import { goalsAtom } from '../../state/goals';
-import { positionIndexAtom } from '../../state/positions';
 import { Card, ListCard } from '../../ui/Card';
 import { getGoalRing } from '../../ui/goalAppearance';
 import { Column, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
-
-const allocatedTodayAtom = atom((get) =>
-  sumAutoContributions(
-    get(goalsAtom),
-    getPositionsClosedOn(get(positionIndexAtom), convertDateToDayNumber(get(todayAtom))),
-  ),
-);
+import { allocatedTodayAtom } from './tradingAtoms';
 
 export function GoalsCard(): ReactNode {
   const navigation = useNavigation();

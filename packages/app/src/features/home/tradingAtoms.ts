@@ -1,10 +1,14 @@
 import { atom } from 'jotai';
 
 import { getLimitStatus } from '@niyam/core/discipline/limitStatus';
+import { sumAutoContributions } from '@niyam/core/goals/contributions';
+import { convertDateToDayNumber } from '@niyam/core/time/ist';
 import { listExpiredTrades } from '@niyam/core/trades/openPositions';
+import { getPositionsClosedOn } from '@niyam/core/trades/positionIndex';
 
-import { currentMinuteAtom } from '../../state/clock';
+import { currentMinuteAtom, todayAtom } from '../../state/clock';
 import { acknowledgedFlagIdsAtom, currentLimitsAtom, flagIndexAtom } from '../../state/flags';
+import { goalsAtom } from '../../state/goals';
 import { positionIndexAtom } from '../../state/positions';
 
 export const openFlagCountAtom = atom((get) => {
@@ -18,4 +22,11 @@ export const limitStatusAtom = atom((get) =>
 
 export const expiredTradesAtom = atom((get) =>
   listExpiredTrades(get(positionIndexAtom).openPositions, get(currentMinuteAtom)),
+);
+
+export const allocatedTodayAtom = atom((get) =>
+  sumAutoContributions(
+    get(goalsAtom),
+    getPositionsClosedOn(get(positionIndexAtom), convertDateToDayNumber(get(todayAtom))),
+  ),
 );
