@@ -12,6 +12,9 @@ const PLOT_INSET = 4;
 /** The half-height of the value axis when every value is equal. */
 const FLAT_SERIES_PADDING_PAISE = 100_00;
 
+/** Three dates with their years need this width. */
+const MIN_THREE_TICK_WIDTH = 260;
+
 export interface LineChartInput {
   points: readonly ChartPoint[];
   comparisonPoints: readonly ChartPoint[];
@@ -43,10 +46,12 @@ function calculateExtent(values: number[], padding: number): [number, number] {
   return min === max ? [min - padding, max + padding] : [min, max];
 }
 
-function listTickDays(dayNumbers: number[]): number[] {
+function listTickDays(dayNumbers: number[], plotWidth: number): number[] {
   const [firstDay, lastDay] = calculateExtent(dayNumbers, 0);
   if (firstDay === lastDay) return [firstDay];
-  return lastDay - firstDay < 4 ? [firstDay, lastDay] : [firstDay, Math.round((firstDay + lastDay) / 2), lastDay];
+  return lastDay - firstDay < 6 || plotWidth < MIN_THREE_TICK_WIDTH
+    ? [firstDay, lastDay]
+    : [firstDay, Math.round((firstDay + lastDay) / 2), lastDay];
 }
 
 /** `points` must not be empty. Paths are SVG path strings. */
@@ -89,6 +94,6 @@ export function calculateLineChartLayout(input: LineChartInput): LineChartLayout
     points,
     comparisonPoints,
     valueTicks: scaleValue.ticks(3).map((value) => ({ value, top: scaleValue(value) })),
-    dayTicks: listTickDays(dayNumbers).map((dayNumber) => ({ dayNumber, left: scaleDay(dayNumber) })),
+    dayTicks: listTickDays(dayNumbers, plotWidth).map((dayNumber) => ({ dayNumber, left: scaleDay(dayNumber) })),
   };
 }
