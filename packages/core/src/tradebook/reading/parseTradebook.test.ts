@@ -73,6 +73,12 @@ describe('Dates that have only numbers', () => {
     expect((await readTradebook(buildCsv('01/05/2027', '01/13/2027'))).dateRange.startDate).toBe('2027-01-05');
   });
 
+  it('reads expiries that a spreadsheet left day-first beside month-first trade dates', async () => {
+    const csv = buildZerodhaCsv('TCS26SEPFUT,,8/28/2026,NSE,FO,,buy,false,175,3000,1,1,09:30:00,01-09-2026');
+
+    expect((await readTradebook(csv)).contracts[0]?.contract.expiry).toBe('2026-09-01');
+  });
+
   it('asks about a day-first report when only month-first gives trading days', async () => {
     const csv = 'Symbol,Type,Quantity,Value,Execution date and time\nTCS,BUY,1,3000,01-05-2027 10:00 AM';
 

@@ -15,7 +15,7 @@ import { UserFacingError } from '../../errors';
 import { listMappedFormats, MAPPED_FORMAT_ID } from '../formats/columnMapping';
 import { KNOWN_FORMATS } from '../formats/knownFormats';
 import { CONTRACT_BATCH_SIZE, processInBatches, scaleProgress } from '../progress';
-import { AmbiguousDateError, detectDateOrder } from './dateOrder';
+import { AmbiguousDateError, createDateParser } from './dateOrder';
 import { buildDayFills } from './dayFills';
 import { findLayout, listTableColumns } from './layout';
 import { createRowParser } from './rowParser';
@@ -92,7 +92,7 @@ async function parseRows(
   }
 
   const { format } = layouts[0];
-  const parseRow = createRowParser(format.broker, dateOrder ?? detectDateOrder(sourceRows, format.isDayFirst));
+  const parseRow = createRowParser(format.broker, createDateParser(sourceRows, format.isDayFirst, dateOrder));
   const rows: ParsedRow[] = [];
   await processInBatches(sourceRows, scaleProgress(reportProgress, 0.5, 1), (row) => rows.push(parseRow(row)));
   return { rows: sortOldestFirst(rows, format), skippedRows };

@@ -1,17 +1,16 @@
 import type { Contract, Fill } from '../../trades/schema';
 import type { TextRow } from '../formats/format';
-import type { DateOrder } from './dateCells';
+import type { DateParser } from './dateOrder';
 import type { SourceRow } from './sourceRows';
 
 import { sumBy } from '../../collections/arrays';
-import { memoize } from '../../collections/memoize';
 import { UserFacingError } from '../../errors';
 import { MAX_AMOUNT_PAISE, MAX_NAME_LENGTH, MAX_QUANTITY } from '../../limits';
 import { isMonthlySymbol } from '../../marketData/symbols';
 import { getMonth } from '../../time/calendar';
 import { createContractKey } from '../fillIds';
 import { parseExchange, parseId, parseNumber, parsePaise, parseSide, throwCellError } from './cellValues';
-import { parseDate, parseSecondOfDay } from './dateCells';
+import { parseSecondOfDay } from './dateCells';
 import { readContract } from './rowContract';
 
 const EXPECTED_CONTRACT = `a full contract name or a stock of up to ${MAX_NAME_LENGTH} characters`;
@@ -61,13 +60,12 @@ function readCharges({ rowNumber, chargeTexts }: SourceRow): number | null {
   return checkAmountLimit(rowNumber, charges);
 }
 
-/** The parser caches dates and contracts, which repeat on most rows. It throws a UserFacingError for a bad cell. */
-export function createRowParser(broker: string, dateOrder: DateOrder): (row: SourceRow) => ParsedRow {
-  const parseCachedDate = memoize((text: string) => parseDate(text, dateOrder));
+/** The parser caches contracts, which repeat on most rows. It throws a UserFacingError for a bad cell. */
+export function createRowParser(broker: string, parseDate: DateParser): (row: SourceRow) => ParsedRow {
   const contractCache = new Map<string, KeyedContract>();
 
   function readDate(rowNumber: number, text: string, expected: string): string {
-    return parseCachedDate(text) ?? throwCellError(rowNumber, text, expected);
+    return parseDate(text) ?? throwCellError(rowNumber, text, expected);
   }
 
   function readKeyedContract({ rowNumber, expiryText }: SourceRow, text: TextRow, date: string): KeyedContract {
