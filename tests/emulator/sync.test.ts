@@ -5,6 +5,7 @@ import { afterEach, describe, expect, it, vi } from 'vitest';
 
 import { MAX_FILL_COUNT } from '@niyam/core/limits';
 import { COLLECTION_NAMES } from '@niyam/core/records/collections';
+import { createId } from '@niyam/core/records/fields';
 import { importTradebook } from '@niyam/core/testing/importTradebook';
 import { syncInOrder } from '@niyam/core/testing/testDevice';
 import { TEST_DATE } from '@niyam/core/testing/time';
@@ -34,7 +35,7 @@ function fillEveryCollection(transaction: Transaction) {
 function buildLargestTrade() {
   const fills = Array.from({ length: MAX_FILL_COUNT }, (_, index) =>
     buildFill(index < MAX_FILL_COUNT / 2 ? 'buy' : 'sell', 75, 100, '10:00', {
-      id: String(index).padStart(200, '0'),
+      id: createId().padStart(200, '0'),
       orderId: '9'.repeat(60),
       exchange: 'NSE',
       origin: { report: 'r'.repeat(60), sequence: index, rowQty: 75, charges: 20_00 },
