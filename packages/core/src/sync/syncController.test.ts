@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
+import { DEVICE_STATE_KEY } from '../storage/deviceState';
+import { quarantineEntries } from '../storage/recovery';
 import { createMemoryCloud } from '../testing/memoryCloud';
 import { openDevicePair, openTestDevice, OTHER_CREDENTIALS, syncInOrder } from '../testing/testDevice';
 
@@ -52,6 +54,17 @@ describe('the session', () => {
     await deviceA.syncNow();
 
     expect(deviceA.cloud.requestNames).toEqual(['signOut', 'createAccount']);
+  });
+
+  it('does not sync with a second user after the device state was lost', async () => {
+    const { server, deviceB } = await openSyncedPair();
+    await deviceB.saveExpenses({ lunch: 300 });
+    await quarantineEntries(deviceB.storage, [DEVICE_STATE_KEY], 0);
+    const recoveredDevice = await openTestDevice(server, deviceB.storage);
+    await recoveredDevice.createAccount(OTHER_CREDENTIALS);
+    await recoveredDevice.syncNow();
+
+    expect(recoveredDevice.cloud.requestNames).toEqual(['createAccount']);
   });
 
   it('ends on a local erase, so that nothing is pulled back', async () => {

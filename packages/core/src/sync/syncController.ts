@@ -43,7 +43,7 @@ export function createSyncController(store: RecordStore, cloud: SyncCloud): Sync
     setActivity(activity);
   }
 
-  /** Pausing, signing out and erasing are all commits, so this one listener stops the sync for each of them. */
+  /** Pausing, signing out, erasing and finding another owner are all commits, so one listener stops the sync. */
   function handleCommit(): void {
     const deviceState = store.getDeviceState();
     const hasSignedOut = wasSignedIn && deviceState.account === null;

@@ -9,8 +9,11 @@ import { readRevision } from './syncRun';
 
 const MAX_CONFLICT_RETRY_COUNT = 5;
 
+/** The records still name their owner if a damaged device state has been replaced, and that owner is kept. */
 function claimJournal(transaction: Transaction, uid: string): void {
-  if (transaction.getDeviceState().ownerId === null) transaction.updateDeviceState({ ownerId: uid });
+  if (transaction.getDeviceState().ownerId !== null) return;
+  const records = COLLECTION_NAMES.flatMap((collection) => transaction.getStoredRecords(collection));
+  transaction.updateDeviceState({ ownerId: records.find((record) => record.ownerId !== null)?.ownerId ?? uid });
 }
 
 function resetSyncHistory(transaction: Transaction): void {
