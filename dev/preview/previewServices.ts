@@ -1,3 +1,4 @@
+import type { AuthenticationResult } from '@niyam/app/services/deviceAuthentication';
 import type { Services } from '@niyam/app/services/services';
 import type { FaultyStorage } from '@niyam/core/testing/faultyStorage';
 import type { FakeServices } from '../fakes/fakeServices';
@@ -25,6 +26,8 @@ export interface PreviewOptions {
   nowMs?: number;
   /** False simulates a build with no Firebase configuration. */
   hasFirebaseProject?: boolean;
+  /** The answer of the fingerprint or passcode prompt. */
+  authenticationResult?: AuthenticationResult;
 }
 
 declare global {
@@ -34,8 +37,13 @@ declare global {
   }
 }
 
-export function createPreviewServices({ nowMs, hasFirebaseProject = true }: PreviewOptions): PreviewServices {
+export function createPreviewServices({
+  nowMs,
+  hasFirebaseProject = true,
+  authenticationResult = 'verified',
+}: PreviewOptions): PreviewServices {
   const fakeServices = createFakeServices();
+  fakeServices.deviceAuthentication.result = authenticationResult;
   const cloud = createLazyCloud(async () =>
     (await import('./browserCloud')).createBrowserCloud(fakeServices.connectivity),
   );

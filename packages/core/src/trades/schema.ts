@@ -16,7 +16,7 @@ import { fillOriginSchema } from '../tradebook/schema';
 
 export const instrumentTypeSchema = z.enum(['index_option', 'index_future', 'stock_option', 'stock_future', 'stock']);
 export const optionTypeSchema = z.enum(['CE', 'PE']);
-export const sideSchema = z.enum(['long', 'short']);
+const sideSchema = z.enum(['long', 'short']);
 
 /** Rupees with at most two decimals. Convert to paise before any arithmetic. */
 const priceSchema = z.number().min(0);

@@ -2,13 +2,13 @@ import type { ComponentType, ReactNode } from 'react';
 import type { ModalProps } from 'react-native-modal';
 
 import X from 'lucide-react-native/icons/x';
-import { ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import ReactNativeModal from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DURATIONS_MS, RADII, SPACING } from '../../theme/tokens';
-import { createThemedStyles, useTheme } from '../../theme/useTheme';
+import { createThemedStyles } from '../../theme/useTheme';
 import { IconButton } from '../IconButton';
 import { Row } from '../layout';
 import { LockCover } from '../LockCover';
@@ -31,13 +31,13 @@ export interface DialogProps {
 /** The only importer of react-native-modal, which uses `InteractionManager`; React Native 0.87 removes that API. */
 export function Dialog({ title, isOpen, onClose, onHidden, children }: DialogProps): ReactNode {
   const styles = useStyles();
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   return (
     <Modal
       isVisible={isOpen}
-      onBackdropPress={onClose}
+      // The default backdrop is an unlabelled control; a screen reader has the Dismiss button instead.
+      customBackdrop={<Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.backdrop} />}
       onBackButtonPress={onClose}
       onModalHide={onHidden}
       animationIn="fadeIn"
@@ -46,7 +46,6 @@ export function Dialog({ title, isOpen, onClose, onHidden, children }: DialogPro
       animationOutTiming={DURATIONS_MS.transition}
       backdropTransitionInTiming={DURATIONS_MS.transition}
       backdropTransitionOutTiming={DURATIONS_MS.transition}
-      backdropColor={colors.backdrop}
       backdropOpacity={0.6}
       deviceWidth={frame.width}
       deviceHeight={frame.height}
@@ -85,6 +84,7 @@ export function Dialog({ title, isOpen, onClose, onHidden, children }: DialogPro
 const useStyles = createThemedStyles(({ colors }) => ({
   // A modal is its own window above the app, so it fills the screen and has its own LockCover.
   modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
   container: { flex: 1, justifyContent: 'center', pointerEvents: 'box-none' },
   dialog: {
     flexShrink: 1,
