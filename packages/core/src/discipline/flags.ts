@@ -3,6 +3,7 @@ import type { ClosedPosition, Position } from '../trades/positions';
 import type { Trade } from '../trades/schema';
 import type { DisciplineLimits } from './schema';
 
+import { findLowerBound } from '../collections/arrays';
 import { convertToPaise } from '../currency/paise';
 import { getDayNumber, MINUTE_MS } from '../time/ist';
 import { getPositionsClosedOn } from '../trades/positionIndex';
@@ -26,6 +27,13 @@ export type Flag = FlagEvidence & {
   position: Position;
 };
 
+interface DayLoss {
+  runningLoss: number;
+  peakLoss: number;
+}
+
+const NO_LOSS: DayLoss = { runningLoss: 0, peakLoss: 0 };
+
 function createFlag(position: Position, trade: Trade, timeMs: number, evidence: FlagEvidence): Flag {
   return { id: `${trade.id}_${evidence.type}`, dayNumber: getDayNumber(timeMs), trade, position, ...evidence };
 }
@@ -43,50 +51,62 @@ function calculateLossBeyondStop({ stopLoss, exitPrice, side, fills }: Trade): n
 
 /** An expiry settlement is no decision of the trader's, and a fill without a time cannot start a window. */
 export function canTriggerRevenge(position: ClosedPosition): boolean {
+  if (isWin(position.pnl)) return false;
   const exitFill = position.lastTrade.fills.at(-1);
-  return !isWin(position.pnl) && exitFill?.hasTime === true && exitFill.source !== 'settlement';
+  return exitFill?.hasTime === true && exitFill.source !== 'settlement';
 }
 
-function isClosedBefore(candidate: ClosedPosition, position: Position): boolean {
-  return candidate.exitAt <= position.entryAt && compareByEntry(candidate, position) < 0;
+function getExitTime(position: ClosedPosition): number {
+  return position.exitAt;
 }
 
+function isEnteredBefore(candidate: Position, position: Position): boolean {
+  return compareByEntry(candidate, position) < 0;
+}
+
+/** `triggers` are in exit order. The latest one inside the window is the evidence. */
 function detectRevenge(
   position: Position,
-  recentlyClosed: readonly ClosedPosition[],
+  triggers: readonly ClosedPosition[],
   revengeWindowMin: number,
 ): FlagEvidence | null {
-  if (!position.firstTrade.fills[0]?.hasTime) return null;
-  const windowStartMs = position.entryAt - revengeWindowMin * MINUTE_MS;
-  let trigger: ClosedPosition | undefined;
-  for (const candidate of recentlyClosed) {
-    if (candidate.exitAt >= windowStartMs && isClosedBefore(candidate, position) && canTriggerRevenge(candidate))
-      trigger = candidate;
+  for (let index = findLowerBound(triggers, position.entryAt + 1, getExitTime) - 1; index >= 0; index--) {
+    const trigger = triggers[index]!;
+    const delayMs = position.entryAt - trigger.exitAt;
+    if (delayMs > revengeWindowMin * MINUTE_MS) break;
+    if (isEnteredBefore(trigger, position)) {
+      const minutesAfterLoss = Math.floor(delayMs / MINUTE_MS);
+      return { type: 'revenge', minutesAfterLoss, previousLoss: Math.abs(trigger.pnl), revengeWindowMin };
+    }
   }
-  if (!trigger) return null;
-  const minutesAfterLoss = Math.floor((position.entryAt - trigger.exitAt) / MINUTE_MS);
-  return { type: 'revenge', minutesAfterLoss, previousLoss: Math.abs(trigger.pnl), revengeWindowMin };
+  return null;
+}
+
+function addToLoss({ runningLoss, peakLoss }: DayLoss, { pnl }: ClosedPosition): DayLoss {
+  return { runningLoss: runningLoss - pnl, peakLoss: Math.max(peakLoss, runningLoss - pnl) };
 }
 
 /** The lowest point of the running P&L, as a positive loss. A limit stays reached even if later trades recover. */
-export function calculatePeakLoss(positions: readonly ClosedPosition[]): number {
-  let runningLoss = 0;
-  let peakLoss = 0;
-  for (const position of positions) {
-    runningLoss -= position.pnl;
-    peakLoss = Math.max(peakLoss, runningLoss);
-  }
-  return peakLoss;
+export function calculatePeakLoss(positions: readonly ClosedPosition[], initialLoss = NO_LOSS): number {
+  return positions.reduce(addToLoss, initialLoss).peakLoss;
 }
 
-function detectDailyLoss(
-  position: Position,
+/** The loss is accumulated once for the day, because a scalper's day can hold hundreds of positions. */
+function createDailyLossDetector(
   closedOnDay: readonly ClosedPosition[],
-  dailyLossLimit: number | null,
-): FlagEvidence | null {
-  if (dailyLossLimit === null || !position.firstTrade.fills[0]?.hasTime) return null;
-  const dayLoss = calculatePeakLoss(closedOnDay.filter((candidate) => isClosedBefore(candidate, position)));
-  return dayLoss >= dailyLossLimit ? { type: 'dailyloss', dayLoss, dailyLossLimit } : null;
+  dailyLossLimit: number,
+): (position: Position) => FlagEvidence | null {
+  const lossByExitCount = [NO_LOSS];
+  for (const position of closedOnDay) lossByExitCount.push(addToLoss(lossByExitCount.at(-1)!, position));
+
+  return (position) => {
+    const exitCount = findLowerBound(closedOnDay, position.entryAt, getExitTime);
+    const closedAtEntry = closedOnDay
+      .slice(exitCount, findLowerBound(closedOnDay, position.entryAt + 1, getExitTime))
+      .filter((candidate) => isEnteredBefore(candidate, position));
+    const dayLoss = calculatePeakLoss(closedAtEntry, lossByExitCount[exitCount]);
+    return dayLoss >= dailyLossLimit ? { type: 'dailyloss', dayLoss, dailyLossLimit } : null;
+  };
 }
 
 /** The flags of `dayPositions`, which are all the positions entered on `dayNumber`, in entry order. */
@@ -98,8 +118,9 @@ export function detectDayFlags(
 ): Flag[] {
   const { dailyTradeLimit, revengeWindowMin, dailyLossLimit } = limits;
   // A revenge window is at most a day long, so it can start on the previous day.
-  const recentlyClosed = getPositionsClosedOn(index, dayNumber - 1, dayNumber);
-  const closedOnDay = dailyLossLimit === null ? [] : getPositionsClosedOn(index, dayNumber);
+  const triggers = getPositionsClosedOn(index, dayNumber - 1, dayNumber).filter(canTriggerRevenge);
+  const detectDailyLoss =
+    dailyLossLimit === null ? null : createDailyLossDetector(getPositionsClosedOn(index, dayNumber), dailyLossLimit);
   const flags: Flag[] = [];
 
   function addEntryFlag(position: Position, evidence: FlagEvidence | null): void {
@@ -109,8 +130,10 @@ export function detectDayFlags(
   dayPositions.forEach((position, positionIndex) => {
     const tradeNumber = positionIndex + 1;
     if (tradeNumber > dailyTradeLimit) addEntryFlag(position, { type: 'overtrading', tradeNumber, dailyTradeLimit });
-    addEntryFlag(position, detectRevenge(position, recentlyClosed, revengeWindowMin));
-    addEntryFlag(position, detectDailyLoss(position, closedOnDay, dailyLossLimit));
+    if (position.hasEntryTime) {
+      addEntryFlag(position, detectRevenge(position, triggers, revengeWindowMin));
+      if (detectDailyLoss) addEntryFlag(position, detectDailyLoss(position));
+    }
     for (const trade of position.trades) {
       const lossBeyondStop = calculateLossBeyondStop(trade);
       if (lossBeyondStop > 0)

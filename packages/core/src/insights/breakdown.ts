@@ -1,4 +1,4 @@
-import type { DimensionName, SegmentKey } from './dimensions';
+import type { Dimension, DimensionName, SegmentKey } from './dimensions';
 import type { Observation } from './observations';
 import type { SampleSummary } from './sampleSummary';
 
@@ -18,24 +18,28 @@ function compareSegments(left: Segment, right: Segment): number {
     : right.netPnl - left.netPnl;
 }
 
-export function calculateBreakdown(observations: readonly Observation[], dimensionName: DimensionName): Segment[] {
-  const dimension = DIMENSIONS[dimensionName];
-  const membersByKey = new Map<SegmentKey, Observation[]>();
+function groupObservations(observations: readonly Observation[], name: DimensionName): Map<SegmentKey, Observation[]> {
+  const groups = new Map<SegmentKey, Observation[]>();
 
-  function addMember(key: SegmentKey, observation: Observation): void {
-    const members = membersByKey.get(key);
-    if (members) members.push(observation);
-    else membersByKey.set(key, [observation]);
+  function addGroup(key: SegmentKey): Observation[] {
+    const group: Observation[] = [];
+    groups.set(key, group);
+    return group;
   }
 
+  // Not `groupBy`: a position can have several tags, and an interpreter pays for every call and iterator step.
   for (let index = 0; index < observations.length; index++) {
     const observation = observations[index]!;
-    const keys = dimension.getKeys(observation);
-    if (typeof keys !== 'object') addMember(keys, observation);
-    else for (const key of keys ?? []) addMember(key, observation);
+    const keys = observation[name];
+    if (typeof keys !== 'object') (groups.get(keys) ?? addGroup(keys)).push(observation);
+    else if (keys) for (const key of keys) (groups.get(key) ?? addGroup(key)).push(observation);
   }
+  return groups;
+}
 
-  return Array.from(membersByKey, ([key, members]) => ({
+export function calculateBreakdown(observations: readonly Observation[], dimensionName: DimensionName): Segment[] {
+  const dimension: Dimension = DIMENSIONS[dimensionName];
+  return Array.from(groupObservations(observations, dimensionName), ([key, members]) => ({
     ...summarizeSample(members),
     dimension: dimensionName,
     key,

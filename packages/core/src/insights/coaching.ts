@@ -7,8 +7,8 @@ import { groupBy, sumBy } from '../collections/arrays';
 import { formatAmount, formatCount, formatPercent, formatPnl } from '../currency/format';
 import { roundToRupee } from '../currency/paise';
 import { formatDuration } from '../time/format';
-import { DAY_MS, MINUTE_MS } from '../time/ist';
-import { isWin } from '../trades/positions';
+import { MINUTE_MS } from '../time/ist';
+import { OVERNIGHT_KEY } from './observations';
 import { MIN_PATTERN_POSITION_COUNT } from './patterns';
 import { calculateMeanPnl, formatWinRate, subtractSample, summarizeSample } from './sampleSummary';
 
@@ -37,7 +37,7 @@ function createBreakEvenTip({ averageWin, averageLoss, winRate }: Statistics): C
 /** Finds the trade number after which the day's later trades lose the most. */
 function createTradeLimitTip(timedObservations: readonly Observation[], limits: DisciplineLimits): CoachingTip | null {
   const total = summarizeSample(timedObservations);
-  const groups = [...groupBy(timedObservations, (observation) => observation.tradeNumber)].sort(
+  const groups = [...groupBy(timedObservations, (observation) => observation.entryNumber)].sort(
     ([left], [right]) => left - right,
   );
   let later = total;
@@ -89,12 +89,12 @@ function createRevengeWindowTip(
 }
 
 function calculateMeanHoldingMs(observations: readonly Observation[]): number {
-  return (sumBy(observations, ({ holdingMinutes }) => holdingMinutes ?? 0) / observations.length) * MINUTE_MS;
+  return sumBy(observations, ({ position }) => position.exitAt - position.entryAt) / observations.length;
 }
 
 /** Compares intraday positions only, as one overnight position would outweigh them all. */
 function createHoldingTimeTip(timedObservations: readonly Observation[]): CoachingTip | null {
-  const intraday = timedObservations.filter(({ position, day }) => position.exitAt < day.startMs + DAY_MS);
+  const intraday = timedObservations.filter((observation) => observation.holdingTime !== OVERNIGHT_KEY);
   const winners = intraday.filter((observation) => observation.isWin);
   const losers = intraday.filter((observation) => !observation.isWin);
   if (Math.min(winners.length, losers.length) < MIN_PATTERN_POSITION_COUNT / 2) return null;
@@ -110,11 +110,12 @@ function createHoldingTimeTip(timedObservations: readonly Observation[]): Coachi
 /** Sizes are comparable only within one underlying and instrument. */
 function findSizeIncreases(observations: readonly Observation[]): { increases: Observation[]; share: number } {
   const comparable = observations.filter(
-    ({ trade, previous }) =>
-      trade.underlying === previous?.firstTrade.underlying &&
-      trade.instrumentType === previous.firstTrade.instrumentType,
+    ({ underlying, instrument, previous }) =>
+      underlying === previous?.firstTrade.underlying && instrument === previous.firstTrade.instrumentType,
   );
-  const increases = comparable.filter(({ trade, previous }) => previous && trade.qty > previous.firstTrade.qty);
+  const increases = comparable.filter(
+    ({ position, previous }) => previous && position.firstTrade.qty > previous.firstTrade.qty,
+  );
   return { increases, share: increases.length / Math.max(1, comparable.length) };
 }
 
@@ -137,8 +138,8 @@ export function listCoachingTips(
   limits: DisciplineLimits,
 ): CoachingTip[] {
   const timedObservations = observations.filter((observation) => observation.entryHour !== null);
-  const afterWin = observations.filter(({ previous }) => previous && isWin(previous.pnl));
-  const afterLoss = observations.filter(({ previous }) => previous && !isWin(previous.pnl));
+  const afterWin = observations.filter(({ previousResult }) => previousResult === true);
+  const afterLoss = observations.filter(({ previousResult }) => previousResult === false);
   return [
     createTradeLimitTip(timedObservations, limits),
     createRevengeWindowTip(afterLoss, limits),

@@ -1,4 +1,5 @@
 import type { Flag, FlagType } from '../discipline/flags';
+import type { Position } from '../trades/positions';
 import type { Finding } from './finding';
 import type { Observation } from './observations';
 
@@ -13,9 +14,23 @@ const FLAG_FINDING_TITLES: Record<FlagType, string> = {
   dailyloss: 'Trades past your loss limit',
 };
 
-function createFlagFact(observations: readonly Observation[], flagType: FlagType, flags: readonly Flag[]): Finding {
-  const flagsByPosition = groupBy(flags, (flag) => flag.position);
-  const members = observations.filter(({ position }) => flagsByPosition.has(position));
+/** A flag counts only if its position is in `observationsByPosition`. */
+function createFlagFact(
+  observationsByPosition: ReadonlyMap<Position, Observation>,
+  flagType: FlagType,
+  flags: readonly Flag[],
+): Finding {
+  // A set, because each leg of a spread can have a stop-loss flag.
+  const flaggedObservations = new Set<Observation>();
+  let lossBeyondStop = 0;
+  for (const flag of flags) {
+    const observation = observationsByPosition.get(flag.position);
+    if (!observation) continue;
+    flaggedObservations.add(observation);
+    if (flag.type === 'stoploss') lossBeyondStop += flag.lossBeyondStop;
+  }
+
+  const members = [...flaggedObservations];
   const fact = {
     title: FLAG_FINDING_TITLES[flagType],
     certainty: 'fact',
@@ -24,9 +39,11 @@ function createFlagFact(observations: readonly Observation[], flagType: FlagType
   } as const;
 
   if (flagType === 'stoploss') {
-    const memberFlags = members.flatMap(({ position }) => flagsByPosition.get(position) ?? []);
-    const amount = -sumBy(memberFlags, (flag) => (flag.type === 'stoploss' ? flag.lossBeyondStop : 0));
-    return { ...fact, amount, evidence: `${formatCount(members.length, 'trade')} · lost beyond the stop` };
+    return {
+      ...fact,
+      amount: -lossBeyondStop,
+      evidence: `${formatCount(members.length, 'trade')} · lost beyond the stop`,
+    };
   }
   const summary = summarizeSample(members);
   return { ...fact, amount: summary.netPnl, evidence: formatSample(summary) };
@@ -50,9 +67,11 @@ function createChargesFact(observations: readonly Observation[], netPnl: number)
 
 /** Leaks that are sums rather than patterns, and so hold from the first trade. */
 export function listFacts(observations: readonly Observation[], flags: readonly Flag[], netPnl: number): Finding[] {
+  const observationsByPosition = new Map<Position, Observation>();
+  observations.forEach((observation) => observationsByPosition.set(observation.position, observation));
   const flagFacts = Array.from(
     groupBy(flags, (flag) => flag.type),
-    ([flagType, typeFlags]) => createFlagFact(observations, flagType, typeFlags),
+    ([flagType, typeFlags]) => createFlagFact(observationsByPosition, flagType, typeFlags),
   );
   return [...flagFacts, createChargesFact(observations, netPnl)].filter((fact) => fact.amount < 0);
 }

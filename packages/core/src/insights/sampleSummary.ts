@@ -12,17 +12,18 @@ export interface SampleSummary {
 }
 
 export function summarizeSample(observations: readonly Pick<Observation, 'pnl' | 'isWin'>[]): SampleSummary {
+  const positionCount = observations.length;
   let winCount = 0;
   let netPnl = 0;
   let squaredPnlSum = 0;
   // An indexed loop: it runs once a position for each dimension, and an interpreter pays for every iterator step.
-  for (let index = 0; index < observations.length; index++) {
+  for (let index = 0; index < positionCount; index++) {
     const { pnl, isWin } = observations[index]!;
     if (isWin) winCount++;
     netPnl += pnl;
     squaredPnlSum += pnl * pnl;
   }
-  return { positionCount: observations.length, winCount, netPnl, squaredPnlSum };
+  return { positionCount, winCount, netPnl, squaredPnlSum };
 }
 
 export function subtractSample(total: SampleSummary, part: SampleSummary): SampleSummary {

@@ -13,6 +13,8 @@ export interface Position {
   /** The last leg closed. Its `allocations` apply to the position. */
   lastTrade: Trade;
   entryAt: number;
+  /** False for a trade imported from a file that gives only dates. */
+  hasEntryTime: boolean;
   createdAt: number;
   /** Null, like `pnl`, while any leg is open. */
   exitAt: number | null;
@@ -51,8 +53,18 @@ export function getPositionId(trade: Trade): string {
 }
 
 export function createSinglePosition(trade: Trade): Position {
-  const { id, entryAt, createdAt, exitAt, pnl, charges } = trade;
-  return { id, trades: [trade], firstTrade: trade, lastTrade: trade, entryAt, createdAt, exitAt, pnl, charges };
+  return {
+    id: trade.id,
+    trades: [trade],
+    firstTrade: trade,
+    lastTrade: trade,
+    entryAt: trade.entryAt,
+    hasEntryTime: trade.fills[0]?.hasTime === true,
+    createdAt: trade.createdAt,
+    exitAt: trade.exitAt,
+    pnl: trade.pnl,
+    charges: trade.charges,
+  };
 }
 
 export function createSpreadPosition(legs: readonly [Trade, ...Trade[]]): Position {
@@ -61,12 +73,10 @@ export function createSpreadPosition(legs: readonly [Trade, ...Trade[]]): Positi
   const lastTrade = legs.reduce((latest, leg) => (compareByExit(leg, latest) > 0 ? leg : latest));
   const isClosed = legs.every((leg) => leg.status === 'closed');
   return {
+    ...createSinglePosition(firstTrade),
     id: getPositionId(firstTrade),
     trades,
-    firstTrade,
     lastTrade,
-    entryAt: firstTrade.entryAt,
-    createdAt: firstTrade.createdAt,
     exitAt: isClosed ? lastTrade.exitAt : null,
     pnl: isClosed ? sumBy(legs, (leg) => leg.pnl ?? 0) : null,
     charges: sumBy(legs, (leg) => leg.charges),
