@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { goalSchema } from '../goals/schema';
 import { COLLECTION_NAMES, COLLECTION_SCHEMAS } from '../records/collections';
+import { compileRecordSchema } from '../records/compileRecordSchema';
 import { timeMsSchema, tombstoneSchema } from '../records/fields';
 import { FORMAT_VERSION } from '../storage/migrations';
 import { calculateTradeFigures } from '../trades/fills';
@@ -62,7 +63,7 @@ function parseRecords(collection: CollectionName, values: unknown, schema: z.Zod
   const storedValues =
     collection === 'goalContributions' ? values.filter((value) => !isAutoContribution(value)) : values;
   return storedValues.map((value) => {
-    const record = schema.safeParse(value).data;
+    const record = compileRecordSchema(schema).safeParse(value).data;
     if (!record) throw createDamageError(collection, 'has an entry that can’t be read');
     return record;
   });

@@ -6,6 +6,7 @@ import type { Backup } from './parseBackup';
 
 import { refreshTodaySnapshot } from '../netWorth/snapshots';
 import { COLLECTION_SCHEMAS } from '../records/collections';
+import { compileRecordSchema } from '../records/compileRecordSchema';
 import { repairImportedTrades } from '../tradebook/repair';
 
 /** What a restore would do to one collection. */
@@ -23,7 +24,8 @@ export interface CollectionPlan {
 
 /** Parsing puts the keys of both records in the schema's order. */
 function hasSameContents(collection: CollectionName, local: LiveRecord, restored: LiveRecord): boolean {
-  const normalized = COLLECTION_SCHEMAS[collection].safeParse({ ...local, ownerId: restored.ownerId }).data;
+  const schema = compileRecordSchema(COLLECTION_SCHEMAS[collection]);
+  const normalized = schema.safeParse({ ...local, ownerId: restored.ownerId }).data;
   return JSON.stringify(normalized) === JSON.stringify(restored);
 }
 
