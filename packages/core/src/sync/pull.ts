@@ -1,15 +1,27 @@
-import type { CollectionName } from '../records/collections';
+import type { CollectionName, StoredRecord } from '../records/collections';
+import type { RecordStore } from '../storage/recordStore';
+import type { Transaction } from '../storage/transaction';
 import type { RecordChange, RemoteDocument } from './protocol';
 import type { SyncRun } from './syncRun';
 
 import { refreshTodaySnapshot } from '../netWorth/snapshots';
 import { COLLECTION_NAMES } from '../records/collections';
+import { combineImportedVersions } from '../tradebook/combineVersions';
 import { repairImportedTrades } from '../tradebook/repair';
 import { mergeChanges, parseDocument } from './merge';
 
 const PAGE_SIZE = 400;
 /** Each write recomputes the open screen's figures, so pages are buffered up to this count and stored together. */
 const MAX_BUFFERED_RECORD_COUNT = 4_000;
+
+function storeChanges(transaction: Transaction, store: RecordStore, changes: readonly RecordChange[]): void {
+  const unsentIds = new Set(store.getDirtyRecords('trades', Infinity).map(({ id }) => id));
+  const conflictingVersions = changes
+    .filter(({ collection, record }) => collection === 'trades' && unsentIds.has(record.id))
+    .flatMap(({ record }) => [record, transaction.getStoredRecord('trades', record.id)] as StoredRecord<'trades'>[]);
+  mergeChanges(transaction, changes);
+  combineImportedVersions(transaction, conflictingVersions);
+}
 
 /** Stores every document above the cursor, and only then moves the cursor to `revision`. */
 export async function pullChanges(run: SyncRun, revision: number): Promise<void> {
@@ -25,7 +37,7 @@ export async function pullChanges(run: SyncRun, revision: number): Promise<void>
     run.reportProgress({ phase: 'pulling', recordCount });
     if (bufferedChanges.length < MAX_BUFFERED_RECORD_COUNT) return;
     const changes = bufferedChanges.splice(0);
-    await run.store.runTransaction((transaction) => mergeChanges(transaction, changes));
+    await run.store.runTransaction((transaction) => storeChanges(transaction, run.store, changes));
   }
 
   async function pullCollection(collection: CollectionName): Promise<void> {
@@ -39,7 +51,7 @@ export async function pullChanges(run: SyncRun, revision: number): Promise<void>
 
   await Promise.all(COLLECTION_NAMES.map(pullCollection));
   await run.store.runTransaction((transaction) => {
-    mergeChanges(transaction, bufferedChanges);
+    storeChanges(transaction, run.store, bufferedChanges);
     if (hasPulledTrades) repairImportedTrades(transaction);
     refreshTodaySnapshot(transaction);
     transaction.updateDeviceState({ syncCursor: revision });

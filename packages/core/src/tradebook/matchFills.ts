@@ -5,7 +5,7 @@ import { prorateValue } from '../trades/fills';
 
 export type FillGroup = [Fill, ...Fill[]];
 
-export function getSignedQuantity({ side, qty }: Pick<Fill, 'side' | 'qty'>): number {
+function getSignedQuantity({ side, qty }: Pick<Fill, 'side' | 'qty'>): number {
   return side === 'buy' ? qty : -qty;
 }
 

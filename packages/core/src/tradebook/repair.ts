@@ -5,7 +5,7 @@ import { sumBy } from '../collections/arrays';
 import { compareByEntry } from '../trades/positions';
 import { calculateNetQuantity, matchFills, mergeFillParts } from './matchFills';
 import { groupByContractKey } from './planning/journalIndex';
-import { listProvisionalFills, removeExcess } from './planning/provisionalFills';
+import { removeExcess, replaceProvisionalFills } from './planning/provisionalFills';
 import { isOpeningAnswerFill } from './planning/questions';
 import { listSuccessors } from './planning/successors';
 import { buildTradeDraft, createDraftContext, findExceededLimit } from './planning/tradeDraft';
@@ -14,14 +14,22 @@ function sumQuantity(fills: readonly Fill[]): number {
   return sumBy(fills, (fill) => fill.qty);
 }
 
-function repairContract(transaction: Transaction, trades: readonly [Trade, ...Trade[]]): void {
-  const fillParts = trades.flatMap((trade) => trade.fills).filter((fill) => fill.origin);
+/** Matches one contract's `trades` again if they are inconsistent, or to add the imported `missingFills`. */
+export function repairContract(
+  transaction: Transaction,
+  trades: readonly [Trade, ...Trade[]],
+  missingFills: readonly Fill[] = [],
+): void {
+  const fillParts = trades
+    .flatMap((trade) => trade.fills)
+    .filter((fill) => fill.origin)
+    .concat(missingFills);
   const importedFills = mergeFillParts(fillParts);
   const hasCopies = sumQuantity(importedFills) < sumQuantity(fillParts);
   const hasTwoOpenTrades = trades.filter((trade) => trade.status === 'open').length > 1;
-  if (!hasCopies && !hasTwoOpenTrades) return;
+  if (!hasCopies && !hasTwoOpenTrades && missingFills.length === 0) return;
 
-  const provisionalFills = listProvisionalFills(trades);
+  const provisionalFills = replaceProvisionalFills(trades, missingFills, []);
   const netQty = calculateNetQuantity([...importedFills, ...provisionalFills]);
   const keptFills = removeExcess(
     provisionalFills,

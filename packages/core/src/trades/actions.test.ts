@@ -139,6 +139,17 @@ describe('fill actions', () => {
     await expect(result).rejects.toThrow('The exits would be more than the open quantity.');
   });
 
+  it('adds an estimate for a typed exit to the imported charges of the entry', async () => {
+    const origin = { report: 'kotakTransactions', sequence: 0, rowQty: 75, charges: 1000 };
+    const fills = [buildFill('buy', 75, 120, '10:00', { source: 'import', origin })];
+    const trade = await runWithTrades(
+      [buildTrade({ id: 'a', fills, charges: 1000, chargesSource: 'imported' })],
+      (transaction) => saveFill(transaction, 'a', { fill: buildFill('sell', 75, 135) }, WITH_BROKER),
+    );
+
+    expect(trade.charges).toBe(5286);
+  });
+
   it('reopens a trade whose exit fill is deleted', async () => {
     const trade = buildTrade({ id: 'a' });
 

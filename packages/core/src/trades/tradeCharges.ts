@@ -1,6 +1,7 @@
 import type { BrokerPlan } from '../marketData/schema';
-import type { Contract, Trade } from './schema';
+import type { Contract, Fill, Trade } from './schema';
 
+import { sumBy } from '../collections/arrays';
 import { formatAmountInput } from '../currency/format';
 import { findBrokerPlan } from '../marketData/brokers';
 import { estimateCharges, sumCharges } from '../marketData/charges';
@@ -9,16 +10,29 @@ export type TradeCharges = Pick<Trade, 'charges' | 'chargesSource' | 'chargeBrea
 
 type Execution = Contract & Pick<Trade, 'fills' | 'broker'>;
 
-const NO_CHARGES: TradeCharges = { charges: 0, chargesSource: null, chargeBreakdown: null };
+/** The imported fills' own charges, plus an estimate for the fills that have none. */
+export function calculateCharges(contract: Contract, fills: readonly Fill[], plan: BrokerPlan | null): TradeCharges {
+  const fileCharges = sumBy(fills, (fill) => fill.origin?.charges ?? 0);
+  const unchargedFills = fills.filter((fill) => typeof fill.origin?.charges !== 'number');
+  const hasFileCharges = unchargedFills.length < fills.length;
+  if (!plan || (hasFileCharges && unchargedFills.every((fill) => fill.value === 0))) {
+    return { charges: fileCharges, chargesSource: hasFileCharges ? 'imported' : null, chargeBreakdown: null };
+  }
+  const estimate = estimateCharges(contract, unchargedFills, plan);
+  return {
+    charges: fileCharges + sumCharges(estimate),
+    chargesSource: 'estimated',
+    chargeBreakdown: hasFileCharges ? null : estimate,
+  };
+}
 
 function serializeChargeInputs({ underlying, instrumentType, fills }: Execution): string {
   return JSON.stringify([underlying, instrumentType, fills.map(({ side, value, at }) => [side, value, at])]);
 }
 
-/** An imported value always stands. An estimate stands until the execution changes, whatever the rate tables do. */
+/** Stored charges stand until the execution changes, whatever the rate tables do. */
 function canKeepCharges(previous: Trade, execution: Execution): boolean {
-  if (previous.chargesSource === 'typed') return false;
-  return previous.chargesSource === 'imported' || serializeChargeInputs(previous) === serializeChargeInputs(execution);
+  return previous.chargesSource !== 'typed' && serializeChargeInputs(previous) === serializeChargeInputs(execution);
 }
 
 export function resolveCharges(
@@ -37,9 +51,7 @@ export function resolveCharges(
   }
   // An imported trade is priced at its own broker's tariff.
   const plan = findBrokerPlan(execution.broker) ?? defaultPlan;
-  if (!plan) return NO_CHARGES;
-  const chargeBreakdown = estimateCharges(execution, execution.fills, plan);
-  return { charges: sumCharges(chargeBreakdown), chargesSource: 'estimated', chargeBreakdown };
+  return calculateCharges(execution, execution.fills, plan);
 }
 
 /** The Charges field is blank unless the user typed its value. */

@@ -29,7 +29,7 @@ function reduceFills(fills: readonly Fill[], getExcessQty: (fill: Fill, removedP
   });
 }
 
-export function listProvisionalFills(trades: readonly Trade[]): Fill[] {
+function listProvisionalFills(trades: readonly Trade[]): Fill[] {
   const fills = trades.flatMap((trade) => trade.fills).filter((fill) => !fill.origin);
   return mergeFillParts(fills).sort((left, right) => left.at - right.at);
 }

@@ -2,16 +2,14 @@ import type { BrokerPlan } from '../../marketData/schema';
 import type { Draft } from '../../records/fields';
 import type { JournalReader } from '../../storage/snapshot';
 import type { Allocation, Contract, Fill, Trade } from '../../trades/schema';
-import type { TradeCharges } from '../../trades/tradeCharges';
 import type { Successor } from './successors';
 
-import { sumBy } from '../../collections/arrays';
 import { formatInteger } from '../../currency/format';
 import { MAX_AMOUNT_PAISE, MAX_FILL_COUNT, MAX_NOTES_LENGTH, MAX_TAG_COUNT } from '../../limits';
 import { findBrokerPlan } from '../../marketData/brokers';
-import { estimateCharges, sumCharges } from '../../marketData/charges';
 import { getSettings } from '../../settings/actions';
 import { calculateTradeFigures } from '../../trades/fills';
+import { calculateCharges } from '../../trades/tradeCharges';
 
 export type TradeDraft = Draft<Trade>;
 
@@ -29,22 +27,6 @@ export function createDraftContext(
   allocations: Allocation[],
 ): DraftContext {
   return { broker, brokerPlan: findBrokerPlan(broker) ?? getSettings(reader).brokerPlan, allocations };
-}
-
-/** The file's charges, plus an estimate for the fills that have none. */
-function calculateCharges(contract: Contract, fills: readonly Fill[], plan: BrokerPlan | null): TradeCharges {
-  const fileCharges = sumBy(fills, (fill) => fill.origin?.charges ?? 0);
-  const unchargedFills = fills.filter((fill) => typeof fill.origin?.charges !== 'number');
-  const hasFileCharges = unchargedFills.length < fills.length;
-  if (!plan || (hasFileCharges && unchargedFills.every((fill) => fill.value === 0))) {
-    return { charges: fileCharges, chargesSource: hasFileCharges ? 'imported' : null, chargeBreakdown: null };
-  }
-  const estimate = estimateCharges(contract, unchargedFills, plan);
-  return {
-    charges: fileCharges + sumCharges(estimate),
-    chargesSource: 'estimated',
-    chargeBreakdown: hasFileCharges ? null : estimate,
-  };
 }
 
 function resolveAllocations(
