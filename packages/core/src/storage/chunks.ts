@@ -53,12 +53,15 @@ function serializeChunks(writes: RecordWrite[]): Omit<ChunkUpdate, 'chunkIndex'>
   return [...serializeChunks(writes.slice(0, middle)), ...serializeChunks(writes.slice(middle))];
 }
 
-/** Returns the chunks that `writes` change. An existing record stays in its chunk; a new one joins the last chunk. */
-export function planChunkUpdates(
+/**
+ * Yields the chunks that `writes` change, serializing each on demand. An existing record stays in its chunk; a new one
+ * joins the last chunk.
+ */
+export function* planChunkUpdates(
   chunks: readonly Chunk[],
   chunkIndexById: ReadonlyMap<string, number>,
   writes: Iterable<RecordWrite>,
-): ChunkUpdate[] {
+): Generator<ChunkUpdate> {
   const contentsByChunkIndex = new Map<number, Map<string, RecordWrite>>();
   let lastChunkIndex = Math.max(0, chunks.length - 1);
 
@@ -80,10 +83,9 @@ export function planChunkUpdates(
     getContents(chunkIndexById.get(write.record.id) ?? allocateChunkIndex()).set(write.record.id, write);
   }
 
-  return [...contentsByChunkIndex].flatMap(([chunkIndex, contents]) =>
-    serializeChunks([...contents.values()]).map((part, partIndex) => ({
-      ...part,
-      chunkIndex: partIndex === 0 ? chunkIndex : ++lastChunkIndex,
-    })),
-  );
+  for (const [chunkIndex, contents] of contentsByChunkIndex) {
+    for (const [partIndex, part] of serializeChunks([...contents.values()]).entries()) {
+      yield { ...part, chunkIndex: partIndex === 0 ? chunkIndex : ++lastChunkIndex };
+    }
+  }
 }

@@ -28,7 +28,7 @@ export class CollectionTable {
     this.liveRecordsByChunk[chunkIndex] = liveRecords;
   }
 
-  planUpdates(writes: Iterable<RecordWrite>): ChunkUpdate[] {
+  planUpdates(writes: Iterable<RecordWrite>): Iterable<ChunkUpdate> {
     return planChunkUpdates(this.chunks, this.chunkIndexById, writes);
   }
 

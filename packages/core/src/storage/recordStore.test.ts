@@ -55,6 +55,14 @@ describe('record store', () => {
     expect((await reopenStore()).getRecords('trades')).toHaveLength(200);
   });
 
+  it('lets a timer run while it serializes a large commit', async () => {
+    const { store } = await openTestStore();
+    const commit = putTrades(store, buildTrades(5000)).then(() => 'commit');
+    const timer = new Promise((resolve) => setTimeout(() => resolve('timer'), 0));
+
+    expect(await Promise.race([commit, timer])).toBe('timer');
+  });
+
   it('applies queued actions in order', async () => {
     const { store } = await openTestStore();
     const appendNote = (text: string) =>

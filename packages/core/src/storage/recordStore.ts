@@ -1,5 +1,6 @@
 import type { CollectionName, StoredRecord } from '../records/collections';
 import type { Clock } from '../time/clock';
+import type { ChunkUpdate } from './chunks';
 import type { KeyValueStorage, StorageEntries } from './keyValueStorage';
 import type { StagedChanges } from './reader';
 import type { JournalReader, Snapshot } from './snapshot';
@@ -15,6 +16,13 @@ import { FORMAT_VERSION, FORMAT_VERSION_KEY, migrateEntries } from './migrations
 import { createReader } from './reader';
 import { parseSnapshot } from './snapshot';
 import { createTransaction } from './transaction';
+
+/** The chunks that a commit serializes before it yields to the event loop. */
+const CHUNK_BATCH_SIZE = 10;
+
+interface CollectionUpdate extends ChunkUpdate {
+  collection: CollectionName;
+}
 
 export interface RecordStore extends JournalReader {
   /**
@@ -34,10 +42,19 @@ function throwWriteError(cause: unknown): never {
   throw new StorageWriteError(cause);
 }
 
+async function planUpdates(snapshot: Snapshot, staged: StagedChanges): Promise<CollectionUpdate[]> {
+  const updates: CollectionUpdate[] = [];
+  for (const [collection, writes] of staged.writesByCollection) {
+    for (const update of snapshot.tables[collection].planUpdates(writes.values())) {
+      updates.push({ ...update, collection });
+      if (updates.length % CHUNK_BATCH_SIZE === 0) await new Promise((resolve) => setTimeout(resolve, 0));
+    }
+  }
+  return updates;
+}
+
 async function commitChanges(storage: KeyValueStorage, snapshot: Snapshot, staged: StagedChanges): Promise<void> {
-  const updates = [...staged.writesByCollection].flatMap(([collection, writes]) =>
-    snapshot.tables[collection].planUpdates(writes.values()).map((update) => ({ ...update, collection })),
-  );
+  const updates = await planUpdates(snapshot, staged);
   const deviceState = staged.deviceState ?? snapshot.deviceState;
 
   const entries: StorageEntries = {};

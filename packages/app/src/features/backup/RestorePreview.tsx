@@ -21,6 +21,7 @@ import { isOnboardedAtom } from '../../state/collections';
 import { useToast } from '../../state/feedback';
 import { requestReminderPermissionAtom } from '../../state/reminder';
 import { useRecordStore } from '../../state/store';
+import { waitForPaint } from '../../state/waitForPaint';
 import { Banner } from '../../ui/Banner';
 import { Button, TextButton } from '../../ui/Button';
 import { Card, ListCard } from '../../ui/Card';
@@ -64,6 +65,7 @@ export function RestorePreview({ backup, onChooseFile }: RestorePreviewProps): R
     .filter((row) => row.value !== '');
 
   async function applyBackup(options: z.infer<typeof optionsSchema>): Promise<void> {
+    await waitForPaint();
     await store.runTransaction((transaction) => restoreBackup(transaction, backup, options));
     showToast({ message: 'Backup restored' });
     // During onboarding the navigator replaces this screen with Home, and set-up has not asked for the permission.

@@ -44,6 +44,15 @@ describe('Export', () => {
     expect(await screen.findByText('Last export: Today')).toBeOnTheScreen();
   });
 
+  it('shows its progress until the share sheet closes', async () => {
+    const services = await renderApp();
+    services.files.shareFile = () => new Promise(() => {});
+    await pressControl('Settings');
+    await pressControl(/^Export all data/);
+
+    expect(screen.getByText('Preparing your backup…')).toBeOnTheScreen();
+  });
+
   it('does not count a dismissed share sheet', async () => {
     const services = await renderApp();
     services.files.shareFile = () => Promise.resolve(false);

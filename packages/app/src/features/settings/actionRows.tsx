@@ -11,14 +11,14 @@ import { useState } from 'react';
 import { formatDayLabel } from '@niyam/core/time/format';
 import { getIstDate } from '@niyam/core/time/ist';
 
-import { useCommitAction, useRunAction } from '../../state/actions';
-import { exportBackupAtom } from '../../state/backup';
+import { useCommitAction } from '../../state/actions';
 import { useToday } from '../../state/clock';
 import { deviceStateAtom } from '../../state/collections';
 import { eraseLocalDataAtom } from '../../state/erase';
 import { TextButton } from '../../ui/Button';
 import { OptionDialog } from '../../ui/dialog/OptionDialog';
 import { TypedConfirmationDialog } from '../../ui/dialog/TypedConfirmationDialog';
+import { ExportBackupRow } from '../../ui/ExportBackupRow';
 import { ListRow } from '../../ui/ListRow';
 import { createOptions } from '../../ui/options';
 
@@ -72,28 +72,10 @@ export function AiConsentRow(): ReactNode {
 export function ExportRow(): ReactNode {
   const today = useToday();
   const { lastExportAt } = useAtomValue(deviceStateAtom);
-  const exportBackup = useSetAtom(exportBackupAtom);
-  const runAction = useRunAction();
-  const [isExporting, setIsExporting] = useState(false);
   const status =
     lastExportAt === null ? 'Never exported' : `Last export: ${formatDayLabel(getIstDate(lastExportAt), today)}`;
 
-  function startExport(): void {
-    setIsExporting(true);
-    // Serializing blocks the JavaScript thread, so it starts after the row has rendered its progress text.
-    setTimeout(() => runAction(() => exportBackup().finally(() => setIsExporting(false))));
-  }
-
-  return (
-    <ListRow
-      title="Export all data"
-      subtitle={isExporting ? 'Preparing your backup…' : status}
-      icon={Share}
-      iconColor="profit"
-      disabled={isExporting}
-      onPress={startExport}
-    />
-  );
+  return <ExportBackupRow title="Export all data" subtitle={status} icon={Share} iconColor="profit" />;
 }
 
 export function EraseRow(): ReactNode {

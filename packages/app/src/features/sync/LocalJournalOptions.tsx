@@ -5,29 +5,25 @@ import Download from 'lucide-react-native/icons/download';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
-import { useRunAction } from '../../state/actions';
-import { exportBackupAtom } from '../../state/backup';
 import { eraseLocalDataAtom } from '../../state/erase';
 import { ListCard } from '../../ui/Card';
 import { TypedConfirmationDialog } from '../../ui/dialog/TypedConfirmationDialog';
+import { ExportBackupRow } from '../../ui/ExportBackupRow';
 import { ListRow } from '../../ui/ListRow';
 
 /** Export and erase, for a journal that can no longer sync with its account. */
 export function LocalJournalOptions(): ReactNode {
-  const runAction = useRunAction();
-  const exportBackup = useSetAtom(exportBackupAtom);
   const eraseLocalData = useSetAtom(eraseLocalDataAtom);
   const [isEraseDialogOpen, setIsEraseDialogOpen] = useState(false);
   return (
     <>
       <ListCard>
-        <ListRow
+        <ExportBackupRow
           icon={Download}
           iconColor="long"
           title="Export this journal"
           subtitle="Restore it later, into any account"
           hasChevron
-          onPress={() => runAction(exportBackup)}
         />
         <ListRow
           icon={Trash}

@@ -164,6 +164,7 @@ describe('The Sync screen', () => {
   it('offers an export of a journal that belongs to another account', async () => {
     const { files } = await openSignedIn({ deviceState: { ownerId: 'another-user' } });
     await pressControl(/^Export this journal/);
+    await screen.findByText('Backup exported');
 
     expect(files.sharedFiles).toMatchObject([{ name: 'niyam-backup-2027-01-19.json' }]);
   });

@@ -11,6 +11,7 @@ import { calculateTradeTotals } from '@niyam/core/tradebook/planning/tradeTotals
 
 import { getErrorMessage, useConfirmation } from '../../state/feedback';
 import { useRecordStore, useServices } from '../../state/store';
+import { waitForPaint } from '../../state/waitForPaint';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { lastReceiptAtom } from './lastReceipt';
@@ -50,6 +51,7 @@ export function ImportButton({ plan, planError, isPlanCurrent, onImported }: Imp
   async function importTrades(): Promise<void> {
     if (plan.pendingContractCount > 0 && !(await confirmPendingContracts())) return;
     setSaveState({ isSaving: true });
+    await waitForPaint();
     try {
       setLastReceipt(await applyImport(store, plan));
       haptics.playImpact();
