@@ -7,13 +7,10 @@ import type { ZipEntries } from './zipEntries';
 import { utils, write } from '@e965/xlsx';
 import { strToU8, unzipSync, zipSync } from 'fflate';
 
-import { checkRowCount, createFileTypeError, MAX_ROW_COUNT } from './table';
-import { checkUnzippedSize } from './zipEntries';
+import { createFileTypeError } from './table';
+import { checkUnzippedSize, SHEET_PATH_PATTERN } from './zipEntries';
 
 const SLICE_LENGTH = 2 ** 17;
-const SHEET_PATH_PATTERN = /^xl\/worksheets\/[^/]+\.xml$/i;
-/** A row of trades has at least five cells, and a title has fewer. */
-const FIFTH_CELL_PATTERN = / r="E\d+"[^<>/]{0,100}>/g;
 // An element's name can have a namespace prefix, as in <x:row>.
 const ROW_START_PATTERN = /<(\w+:)?row[\s>]/;
 const SHARED_STRING_PATTERN = /<(?:\w+:)?si(?:\s*\/)?>/;
@@ -22,8 +19,6 @@ const SHARED_CELL_PATTERN = / t="s"([^<>]{0,100}[^<>/]|)>\s*<(?:\w+:)?v>(\d+)<\/
 
 /** Each slice is the XML of whole rows. */
 function sliceRows(sheetXml: string): string[] {
-  // One more for the header.
-  checkRowCount(sheetXml, FIFTH_CELL_PATTERN, MAX_ROW_COUNT + 1);
   const firstRow = ROW_START_PATTERN.exec(sheetXml);
   if (!firstRow) return [];
   const endTag = `</${firstRow[1] ?? ''}row>`;

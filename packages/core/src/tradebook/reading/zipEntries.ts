@@ -4,30 +4,19 @@ import type { ProgressReporter } from '../progress';
 import { strFromU8, Unzip, UnzipInflate, unzipSync } from 'fflate';
 
 import { UserFacingError } from '../../errors';
-import {
-  createFileTypeError,
-  createLimitError,
-  createRowLimitError,
-  EXCEL_ROW_COUNT,
-  MAX_TABLE_ROW_COUNT,
-  MEGABYTE,
-} from './table';
+import { checkDeclaredRowCount, checkSheetRowCount } from './sheetRowLimit';
+import { createFileTypeError, createLimitError, MEGABYTE } from './table';
 
 const MAX_UNZIPPED_MEGABYTES = 100;
 /** Deflate expands at most about 1,000 times, so one chunk yields at most 8 MB. */
 const CHUNK_BYTES = 2 ** 13;
-const LAST_ROW_PATTERN = /<dimension ref="[A-Z]+\d+:[A-Z]+(\d+)"/;
+export const SHEET_PATH_PATTERN = /^xl\/worksheets\/[^/]+\.xml$/i;
 
 /** Each entry's content by path, with one character for each byte. */
 export type ZipEntries = Map<string, string>;
 
 export function checkUnzippedSize(byteCount: number): void {
   if (byteCount > MAX_UNZIPPED_MEGABYTES * MEGABYTE) throw createLimitError(`${MAX_UNZIPPED_MEGABYTES} MB unzipped`);
-}
-
-function checkDeclaredRowCount(firstChunk: Uint8Array): void {
-  const rowCount = Number(LAST_ROW_PATTERN.exec(strFromU8(firstChunk.subarray(0, CHUNK_BYTES), true))?.[1]);
-  if (rowCount > MAX_TABLE_ROW_COUNT && rowCount !== EXCEL_ROW_COUNT) throw createRowLimitError();
 }
 
 function readDeclaredSizes(bytes: Uint8Array): Map<string, number> {
@@ -46,15 +35,17 @@ function readDeclaredSizes(bytes: Uint8Array): Map<string, number> {
 
 /** A declared size can be false, so inflation stops as soon as it is exceeded. */
 function inflateEntry(file: UnzipFile, declaredSize: number, entries: ZipEntries): void {
-  const chunks: Uint8Array[] = [];
+  const content = new Uint8Array(declaredSize);
   let size = 0;
   file.ondata = (error, bytes, isFinal): void => {
     if (error) throw error;
     size += bytes.length;
     if (size > declaredSize || (isFinal && size < declaredSize)) throw createFileTypeError();
-    chunks.push(bytes);
+    content.set(bytes, size - bytes.length);
     if (size === bytes.length) checkDeclaredRowCount(bytes);
-    if (isFinal) entries.set(file.name, chunks.map((chunk) => strFromU8(chunk, true)).join(''));
+    if (!isFinal) return;
+    if (SHEET_PATH_PATTERN.test(file.name)) checkSheetRowCount(content);
+    entries.set(file.name, strFromU8(content, true));
   };
   file.start();
 }
