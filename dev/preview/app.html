@@ -21,6 +21,9 @@
       * {
         scrollbar-width: none;
       }
+      ::selection {
+        background: #0ecb8155;
+      }
     </style>
   </head>
   <body>

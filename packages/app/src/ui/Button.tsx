@@ -11,6 +11,7 @@ import { useAmountMask } from './amountMask';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsCompact } from './useIsCompact';
 
 const VARIANTS = {
   primary: { background: 'accent', text: 'onAccent' },
@@ -40,6 +41,7 @@ export function Button({
   fill,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
+  const isCompact = useIsCompact();
   const maskedLabel = useAmountMask()(label);
   const { background, text } = VARIANTS[variant];
   return (
@@ -49,13 +51,22 @@ export function Button({
       buttonColor={colors[background]}
       textColor={colors[text]}
       icon={icon && (() => <Icon icon={icon} color={disabled ? 'textMuted' : text} />)}
+      // A busy button is disabled, and keeps its colours.
+      theme={
+        isLoading ? { colors: { surfaceDisabled: colors[background], onSurfaceDisabled: colors[text] } } : undefined
+      }
       loading={isLoading}
       disabled={disabled || isLoading}
       maxFontSizeMultiplier={1.3}
       onPress={() => onPress()}
       style={[styles.button, fill && styles.fill]}
       contentStyle={styles.content}
-      labelStyle={[styles.label, fill && styles.fillLabel, (icon || isLoading) && styles.labelAfterIcon]}
+      labelStyle={[
+        styles.label,
+        isCompact && styles.compactLabel,
+        fill && styles.fillLabel,
+        (icon || isLoading) && styles.labelAfterIcon,
+      ]}
     >
       {maskedLabel}
     </PaperButton>
@@ -83,6 +94,7 @@ const styles = StyleSheet.create({
   fill: { flexGrow: 1, minWidth: '40%' },
   content: { minHeight: 48 },
   label: { fontFamily: FONTS.semiBold, fontSize: 15, marginLeft: 14, marginRight: 14 },
+  compactLabel: { fontSize: 13 },
   fillLabel: { marginLeft: 8, marginRight: 8 },
   labelAfterIcon: { marginLeft: 22 },
   textButton: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },

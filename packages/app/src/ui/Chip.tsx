@@ -8,6 +8,7 @@ import { createThemedStyles } from '../theme/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsCompact } from './useIsCompact';
 
 interface ChipProps {
   label: string;
@@ -22,10 +23,18 @@ interface ChipProps {
 
 export function Chip({ label, onPress, isSelected = false, icon, isBorderless, isIconOnly }: ChipProps): ReactNode {
   const styles = useStyles();
+  const isCompact = useIsCompact();
   const color = isSelected ? 'accent' : 'text';
   return (
     <Touchable label={label} aria-selected={isSelected} onPress={onPress} style={styles.target}>
-      <View style={[styles.chip, isBorderless && styles.borderless, isSelected && styles.selected]}>
+      <View
+        style={[
+          styles.chip,
+          isCompact && styles.compact,
+          isBorderless && styles.borderless,
+          isSelected && styles.selected,
+        ]}
+      >
         {!isIconOnly && (
           <Text variant={isSelected ? 'strong' : 'body'} color={color} numberOfLines={1} style={styles.label}>
             {label}
@@ -67,6 +76,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
   },
   label: { flexShrink: 1, fontSize: 13 },
+  compact: { paddingHorizontal: 6 },
   borderless: { borderColor: 'transparent' },
   selected: { backgroundColor: colors.surfaceRaised, borderColor: colors.surfaceRaised },
   row: { flexGrow: 0, minHeight: MIN_TOUCH_SIZE },

@@ -11,6 +11,7 @@ import { Icon, IconBadge } from './Icon';
 import { Column, Row } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsCompact } from './useIsCompact';
 
 export interface ListRowProps extends Omit<TouchableProps, 'label' | 'children'> {
   title: string;
@@ -40,11 +41,12 @@ export function ListRow({
   trailing,
   ...touchableProps
 }: ListRowProps): ReactNode {
+  const isCompact = useIsCompact();
   const content = (
     <>
       {icon && <IconBadge icon={icon} color={iconColor} />}
       <Row fill wrap gap={0} justify="space-between" style={styles.texts}>
-        <Column gap={1} style={styles.titles}>
+        <Column gap={1} style={[styles.titles, isCompact && styles.compactTitles]}>
           <Text variant="strong" color={titleColor} numberOfLines={2}>
             {title}
           </Text>
@@ -83,4 +85,5 @@ const styles = StyleSheet.create({
   texts: { columnGap: SPACING.gap },
   // A value that would leave the titles less than this width wraps below them.
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+  compactTitles: { flexBasis: 140 },
 });

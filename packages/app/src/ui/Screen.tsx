@@ -12,6 +12,7 @@ import { ADD_BUTTON_CLEARANCE } from './AddButton';
 import { IconButton } from './IconButton';
 import { Column, Row } from './layout';
 import { Text } from './Text';
+import { useIsCompact } from './useIsCompact';
 
 function BackButton({ isModal }: { isModal: boolean }): ReactNode {
   const styles = useStyles();
@@ -40,6 +41,7 @@ interface ScreenProps {
 export function Screen({ kind = 'stack', title, actions, footer, children }: ScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isCompact = useIsCompact();
   const paddingBottom = kind === 'tab' || footer ? 0 : insets.bottom;
   return (
     <View
@@ -51,7 +53,7 @@ export function Screen({ kind = 'stack', title, actions, footer, children }: Scr
       {title !== undefined && (
         <Row gap={0} style={styles.header}>
           {(kind === 'stack' || kind === 'modal') && <BackButton isModal={kind === 'modal'} />}
-          <Text variant="title" role="heading" numberOfLines={2} fill>
+          <Text variant={isCompact ? 'value' : 'title'} role="heading" numberOfLines={2} fill>
             {title}
           </Text>
           {actions}

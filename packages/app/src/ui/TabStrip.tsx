@@ -12,7 +12,7 @@ import { useIsCompact } from './useIsCompact';
 /** The underlined segments below a tab's title. */
 export function TabStrip<Value>({ options, value, onChange }: SelectionProps<Value>): ReactNode {
   const styles = useStyles();
-  const tabPadding = useIsCompact() ? 4 : 10;
+  const tabPadding = useIsCompact() && options.length > 3 ? 4 : 10;
   return (
     <View role="tablist" style={styles.strip}>
       <ScrollView

@@ -52,5 +52,5 @@ export function Text({ variant = 'body', color, align, fill, style, children, ..
 
 const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
 });
