@@ -36,14 +36,17 @@ export async function sendAsUser<Result>(auth: Auth, uid: string, sendRequest: (
 }
 
 export function createAccountService({ auth, functions }: FirebaseClients): AccountService {
-  async function authenticate(method: typeof signInWithEmailAndPassword, credentials: Credentials): Promise<Account> {
+  async function authenticateUser(
+    method: typeof signInWithEmailAndPassword,
+    credentials: Credentials,
+  ): Promise<Account> {
     const { user } = await method(auth, credentials.email, credentials.password).catch(throwCloudError);
     return { uid: user.uid, email: user.email ?? credentials.email };
   }
 
   return {
-    createAccount: (credentials) => authenticate(createUserWithEmailAndPassword, credentials),
-    signIn: (credentials) => authenticate(signInWithEmailAndPassword, credentials),
+    createAccount: (credentials) => authenticateUser(createUserWithEmailAndPassword, credentials),
+    signIn: (credentials) => authenticateUser(signInWithEmailAndPassword, credentials),
     signOut: () => signOut(auth).catch(throwCloudError),
     sendPasswordReset: (email) =>
       sendPasswordResetEmail(auth, email).catch((error: unknown) => {
