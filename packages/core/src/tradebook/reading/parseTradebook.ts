@@ -17,6 +17,7 @@ import { KNOWN_FORMATS } from '../formats/knownFormats';
 import { CONTRACT_BATCH_SIZE, processInBatches, scaleProgress } from '../progress';
 import { AmbiguousDateError, createDateParser } from './dateOrder';
 import { buildDayFills } from './dayFills';
+import { normalizeDecimalCommas } from './decimalCommas';
 import { findLayout, listTableColumns } from './layout';
 import { createRowParser } from './rowParser';
 import { groupSkippedRows } from './skipRules';
@@ -133,7 +134,7 @@ export async function parseTradebook(
   { columnMappings = [], dateOrder }: ParseOptions,
   reportProgress: ProgressReporter,
 ): Promise<Tradebook> {
-  const layouts = findLayouts(tables, columnMappings);
+  const layouts = findLayouts(tables.map(normalizeDecimalCommas), columnMappings);
   const { format, header, dataRows } = layouts[0];
   if (format.id !== MAPPED_FORMAT_ID) return buildTradebook(layouts, dateOrder, reportProgress);
 
