@@ -12,3 +12,8 @@ export const currentSpendingAtom = atom((get) => {
   const today = get(todayAtom);
   return calculateMonthSpending(get(expensesByMonthAtom).get(getMonth(today)) ?? [], today);
 });
+
+/** The month that Expenses shows. Null follows the current month, also across midnight. */
+export const pinnedMonthAtom = atom<string | null>(null);
+// Once unmounted, as when the journal is erased, Expenses reopens on the current month.
+pinnedMonthAtom.onMount = (setMonth) => () => setMonth(null);

@@ -1,4 +1,5 @@
 import type { Transaction } from '../storage/transaction';
+import type { DueBill } from './dueBills';
 import type { ExpenseValues } from './forms';
 
 import { createId } from '../records/fields';
@@ -7,4 +8,13 @@ import { createId } from '../records/fields';
 export function saveExpense(transaction: Transaction, values: ExpenseValues, id = createId()): void {
   const seriesId = transaction.getRecord('expenses', id)?.seriesId ?? (values.recurring ? id : null);
   transaction.putRecord('expenses', { id, ...values, seriesId });
+}
+
+/** `values` replace the previous month's, as for a bill whose amount varies. */
+export function logDueBill(transaction: Transaction, { expense }: DueBill, values?: ExpenseValues): void {
+  transaction.putRecord('expenses', { ...expense, ...values });
+}
+
+export function endBillSeries(transaction: Transaction, { previousExpense }: DueBill): void {
+  transaction.putRecord('expenses', { ...previousExpense, recurring: false });
 }

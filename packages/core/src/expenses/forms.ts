@@ -1,5 +1,3 @@
-import type { Expense } from './schema';
-
 import { z } from 'zod';
 
 import { formatAmountInput } from '../currency/format';
@@ -24,6 +22,6 @@ export function createExpenseFields(date: string): ExpenseFields {
   return { amount: '', categoryId: '', date, note: '', recurring: false };
 }
 
-export function convertToExpenseFields({ amount, categoryId, date, note, recurring }: Expense): ExpenseFields {
+export function convertToExpenseFields({ amount, categoryId, date, note, recurring }: ExpenseValues): ExpenseFields {
   return { amount: formatAmountInput(amount), categoryId, date, note, recurring };
 }

@@ -5,9 +5,11 @@ import { useAtomValue } from 'jotai';
 import Check from 'lucide-react-native/icons/check';
 
 import { formatAmount } from '@niyam/core/currency/format';
+import { logDueBill } from '@niyam/core/expenses/actions';
 import { formatDate } from '@niyam/core/time/format';
 
 import { useCommitAction } from '../../state/actions';
+import { useDoubleTapGuard } from '../../state/useDoubleTapGuard';
 import { ListCard } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
 import { Column } from '../../ui/layout';
@@ -16,19 +18,21 @@ import { SectionHeader } from '../../ui/SectionHeader';
 import { getCategoryRowProps } from './categoryIcons';
 import { categoryLookupAtom, dueBillsAtom } from './expenseAtoms';
 
-/** A row opens last month's expense, where the series can be stopped. Its button logs this month's. */
+/** A row's button logs the bill as it was last month. The row opens it in the form, to change or stop it. */
 export function DueBills(): ReactNode {
   const navigation = useNavigation();
   const bills = useAtomValue(dueBillsAtom);
   const getCategory = useAtomValue(categoryLookupAtom);
   const commitAction = useCommitAction();
+  const runGuarded = useDoubleTapGuard();
   if (bills.length === 0) return null;
 
   return (
     <Column gap={8}>
       <SectionHeader title="Due this month" />
       <ListCard>
-        {bills.map(({ expense, previousExpense }) => {
+        {bills.map((bill) => {
+          const { expense } = bill;
           const category = getCategory(expense.categoryId);
           const title = expense.note || category.name;
           return (
@@ -38,13 +42,13 @@ export function DueBills(): ReactNode {
               title={title}
               subtitle={`Due ${formatDate(expense.date, 'D MMM')}`}
               value={formatAmount(expense.amount)}
-              onPress={() => navigation.navigate('ExpenseForm', { expenseId: previousExpense.id })}
+              onPress={() => navigation.navigate('ExpenseForm', { dueBill: bill })}
               trailing={
                 <IconButton
                   icon={Check}
                   variant="raised"
                   label={`Log ${title} as paid`}
-                  onPress={() => commitAction((transaction) => transaction.putRecord('expenses', expense))}
+                  onPress={() => runGuarded(() => commitAction((transaction) => logDueBill(transaction, bill)))}
                 />
               }
             />

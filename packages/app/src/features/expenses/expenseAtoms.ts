@@ -6,13 +6,10 @@ import { getMonth } from '@niyam/core/time/calendar';
 
 import { todayAtom } from '../../state/clock';
 import { expenseCategoriesAtom, expensesAtom } from '../../state/collections';
-import { expensesByMonthAtom } from '../../state/expenses';
+import { expensesByMonthAtom, pinnedMonthAtom } from '../../state/expenses';
 
 export const sortedCategoriesAtom = atom((get) => sortCategories(get(expenseCategoriesAtom)));
 export const categoryLookupAtom = atom((get) => createCategoryLookup(get(expenseCategoriesAtom)));
-
-/** Null follows the current month, also across midnight. */
-const pinnedMonthAtom = atom<string | null>(null);
 
 export const selectedMonthAtom = atom(
   (get) => get(pinnedMonthAtom) ?? getMonth(get(todayAtom)),

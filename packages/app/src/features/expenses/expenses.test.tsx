@@ -5,6 +5,8 @@ import { screen } from '@testing-library/react-native';
 import { buildExpense } from '@niyam/core/testing/wealthBuilders';
 import { deleteRow, fillFields, pressControl, renderApp } from '@niyam/dev/testing/renderApp';
 
+const DECEMBER_RENT = buildExpense({ categoryId: 'bills', note: 'Rent', seriesId: 'rent', date: '2026-12-05' });
+
 async function openExpenses(expenses: Expense[] = []) {
   await renderApp({ records: { expenses } });
   await pressControl('Money', 'tab');
@@ -69,10 +71,37 @@ describe('Expenses', () => {
   });
 
   it('logs a due bill with one tap', async () => {
-    await openExpenses([buildExpense({ categoryId: 'bills', note: 'Rent', seriesId: 'rent', date: '2026-12-05' })]);
+    await openExpenses([DECEMBER_RENT]);
     await pressControl('Log Rent as paid');
 
     expect(await screen.findByRole('button', { name: 'Bills, Rent · monthly, ₹500' })).toBeOnTheScreen();
+  });
+
+  it('logs a due bill at another amount', async () => {
+    await openExpenses([DECEMBER_RENT]);
+    await pressControl(/^Rent, Due 5 Jan/);
+    await fillFields({ Amount: '650' });
+    await pressControl('Save expense');
+
+    expect(await screen.findByRole('button', { name: 'Bills, Rent · monthly, ₹650' })).toBeOnTheScreen();
+  });
+
+  it('stops listing a bill that is no longer paid', async () => {
+    await openExpenses([DECEMBER_RENT]);
+    await pressControl(/^Rent, Due 5 Jan/);
+    await pressControl('I no longer pay this bill');
+
+    expect(await screen.findByRole('button', { name: 'Add expense' })).toBeOnTheScreen();
+    expect(screen.queryByText('Due this month')).not.toBeOnTheScreen();
+  });
+
+  it('returns to the current month when Home’s card opens it', async () => {
+    await openExpenses([DECEMBER_RENT]);
+    await pressControl('Previous month');
+    await pressControl('Home', 'tab');
+    await pressControl(/^Spent in Jan/);
+
+    expect(screen.getByText('January 2027')).toBeOnTheScreen();
   });
 
   it('offers a new category in the expense form', async () => {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { ColorName } from '../../theme/themes';
 
 import { useNavigation } from '@react-navigation/native';
-import { atom, useAtomValue } from 'jotai';
+import { atom, useAtomValue, useSetAtom } from 'jotai';
 import { StyleSheet } from 'react-native';
 
 import { formatAmount, formatCompactAmount, formatCompactPnl } from '@niyam/core/currency/format';
@@ -13,7 +13,7 @@ import { formatDate } from '@niyam/core/time/format';
 import { convertToChartPoints } from '../../charts/layout/chartPoints';
 import { Sparkline } from '../../charts/render/Sparkline';
 import { useToday } from '../../state/clock';
-import { currentSpendingAtom } from '../../state/expenses';
+import { currentSpendingAtom, pinnedMonthAtom } from '../../state/expenses';
 import { holdingsAtom, netWorthAtom } from '../../state/netWorth';
 import { getPnlColor } from '../../theme/themes';
 import { SPACING } from '../../theme/tokens';
@@ -58,7 +58,12 @@ interface MoneyCardProps {
 
 function MoneyCard({ segment, title, value, caption, children }: MoneyCardProps): ReactNode {
   const navigation = useNavigation();
-  const openSegment = (): void => navigation.navigate('Main', { screen: 'Money', params: { segment } });
+  const setPinnedMonth = useSetAtom(pinnedMonthAtom);
+
+  function openSegment(): void {
+    setPinnedMonth(null);
+    navigation.navigate('Main', { screen: 'Money', params: { segment } });
+  }
   return (
     <Card fill gap={2} action={{ label: `${title}: ${value}, ${caption.text}`, onPress: openSegment }}>
       <Text variant="label">{title}</Text>
