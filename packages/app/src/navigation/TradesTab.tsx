@@ -25,7 +25,7 @@ export function TradesTab({ route }: StaticScreenProps<TradesTabParams>): ReactN
   const [isSearching, setIsSearching] = useState(false);
   const segment = route.params?.segment ?? 'journal';
 
-  function showSegment(nextSegment: keyof typeof SEGMENT_LABELS, shouldSearch = false): void {
+  function showSegment(nextSegment: keyof typeof SEGMENT_LABELS, shouldSearch: boolean): void {
     navigation.navigate('Main', { screen: 'Trades', params: { segment: nextSegment } });
     setIsSearching(shouldSearch);
   }
@@ -41,7 +41,11 @@ export function TradesTab({ route }: StaticScreenProps<TradesTabParams>): ReactN
         </>
       }
     >
-      <TabStrip options={SEGMENT_OPTIONS} value={segment} onChange={showSegment} />
+      <TabStrip
+        options={SEGMENT_OPTIONS}
+        value={segment}
+        onChange={(nextSegment) => showSegment(nextSegment, isSearching && nextSegment === 'journal')}
+      />
       {segment === 'journal' && <JournalView isSearching={isSearching} onCloseSearch={() => setIsSearching(false)} />}
       {segment === 'stats' && <StatsView />}
       {segment === 'calendar' && <CalendarView />}

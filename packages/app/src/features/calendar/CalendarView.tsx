@@ -96,7 +96,7 @@ export function CalendarView(): ReactNode {
         describeDay={describeDay}
         onPressDay={openDay}
       />
-      {days.length > 0 ? (
+      {days.length > 1 && (
         <ListCard>
           {EXTREME_DAYS.map(({ field, title, icon, color }) => {
             const day = summary[field];
@@ -116,7 +116,8 @@ export function CalendarView(): ReactNode {
             );
           })}
         </ListCard>
-      ) : (
+      )}
+      {days.length === 0 && (
         <Card>
           <Text align="center">Days take their colour when you close a trade.</Text>
           <Button

@@ -39,6 +39,14 @@ describe('Journal', () => {
     expect(listRowTitles()).toEqual(['NIFTY 26200 CE']);
   });
 
+  it('keeps the search bar with its results when the Journal tab is pressed again', async () => {
+    await renderSegment('Journal');
+    await pressControl('Search');
+    await pressControl('Journal', 'tab');
+
+    expect(screen.getByLabelText('Search trades')).toBeOnTheScreen();
+  });
+
   it('restores a deleted trade with Undo', async () => {
     await renderSegment('Journal');
     await deleteRow(/^NIFTY 26200 CE/);
