@@ -1,3 +1,5 @@
+import { buildTrade } from '@niyam/core/testing/tradeBuilders';
+
 import { test } from '../support/fixtures';
 import { captureScreen, openForScreenshots } from '../support/screenshots';
 
@@ -40,4 +42,25 @@ test('filled trade', async ({ app }) => {
   await app.pauseWrites();
   await app.pressControl('Save trade');
   await captureScreen(app, 'form-saving');
+});
+
+test('open spread', async ({ app }) => {
+  const leg = { qty: 130, exitPrice: null, spreadId: 'condor' };
+  const trades = [
+    buildTrade({ ...leg, side: 'short', strike: 26500, entryPrice: 60 }),
+    buildTrade({ ...leg, strike: 26700, entryPrice: 20, entryTime: '09:31' }),
+    buildTrade({ ...leg, side: 'short', optionType: 'PE', strike: 26100, entryPrice: 55, entryTime: '09:32' }),
+    buildTrade({ ...leg, optionType: 'PE', strike: 25900, entryPrice: 25, entryTime: '09:33' }),
+  ];
+  await openForScreenshots(app, { records: { trades } });
+  await app.pressControl('Trades', 'tab');
+  await app.pressControl(/^NIFTY spread/);
+  await captureScreen(app, 'journal-open-spread');
+  await app.pressControl('Add a leg');
+  await captureScreen(app, 'form-leg');
+  await app.pressControl('Close');
+  await app.getControl('Trades', 'heading').waitFor();
+  await app.pressControl('Close');
+  await app.fillFields({ 'Price of NIFTY 26500 CE': '31.50', 'Price of NIFTY 26700 CE': '4.20' });
+  await captureScreen(app, 'form-close-spread');
 });

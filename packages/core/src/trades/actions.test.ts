@@ -112,7 +112,11 @@ describe('saveTradeForm', () => {
 
   it('links an added leg to its source trade', async () => {
     const legOf = buildTrade();
-    const values = createTradeFormSchema().parse({ ...createLegInput(legOf, []), strike: '26500', entryPrice: '40' });
+    const values = createTradeFormSchema().parse({
+      ...createLegInput(legOf, [], [], CONTEXT.nowMs),
+      strike: '26500',
+      entryPrice: '40',
+    });
     const { positions } = await runWithTrades([legOf], (transaction) => {
       saveTradeForm(transaction, { legOf }, values, CONTEXT);
       return buildPositionIndex(transaction.getRecords('trades'));

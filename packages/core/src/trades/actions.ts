@@ -39,6 +39,10 @@ export function upsertFill(fills: readonly Fill[], fill: Fill): Fill[] {
   return [...fillsById.values()].sort((left, right) => left.at - right.at);
 }
 
+export function getTypedCharges({ charges, chargesSource }: Trade): number | null {
+  return chargesSource === 'typed' ? charges : null;
+}
+
 interface FillChange {
   tradeId: string;
   /** Receives the stored trade, which a sync may have changed since the screen read it. */
@@ -53,7 +57,7 @@ function changeFills(transaction: Transaction, change: FillChange, context: Trad
   const fills = change.updateFills(trade);
   const error = findFillError(fills, trade.side);
   if (error) throw new UserFacingError(`${error.message}.`);
-  const { typedCharges = trade.chargesSource === 'typed' ? trade.charges : null } = change;
+  const { typedCharges = getTypedCharges(trade) } = change;
   return transaction.putRecord('trades', applyTradeEdit(trade, { ...trade, fills, typedCharges }, context));
 }
 

@@ -5,7 +5,7 @@ import { sumBy } from '../collections/arrays';
 import { getDerivativesCloseMinute } from '../marketData/tradingCalendar';
 import { getIstTimeMs } from '../time/ist';
 import { calculateBookedPnl } from './fills';
-import { calculateOpenRisk } from './risk';
+import { calculatePositionRisk } from './risk';
 
 function listTrades(positions: readonly Position[]): Trade[] {
   return positions.flatMap((position) => position.trades);
@@ -16,12 +16,14 @@ export function isExpiredOpenTrade({ status, expiry }: Trade, nowMs: number): bo
   return status === 'open' && expiry !== null && nowMs >= getIstTimeMs(expiry, getDerivativesCloseMinute(expiry));
 }
 
-export function listExpiredTrades(openPositions: readonly Position[], nowMs: number): Trade[] {
-  return listTrades(openPositions).filter((trade) => isExpiredOpenTrade(trade, nowMs));
+export function listExpiredLegs(position: Position, nowMs: number): Trade[] {
+  return position.trades.filter((trade) => isExpiredOpenTrade(trade, nowMs));
 }
 
-export function sumOpenRisk(openPositions: readonly Position[]): number {
-  return sumBy(listTrades(openPositions), (trade) => calculateOpenRisk(trade) ?? 0);
+/** `risk` leaves out the `unlimitedCount` positions that have neither a stop-loss nor a hedge. */
+export function summarizeOpenRisk(openPositions: readonly Position[]): { risk: number; unlimitedCount: number } {
+  const risks = openPositions.flatMap((position) => calculatePositionRisk(position) ?? []);
+  return { risk: sumBy(risks, (risk) => risk), unlimitedCount: openPositions.length - risks.length };
 }
 
 /** The P&L of partial exits and closed legs, before charges. */

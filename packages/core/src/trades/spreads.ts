@@ -1,5 +1,6 @@
 import type { Transaction } from '../storage/transaction';
 import type { Position } from './positions';
+import type { Trade } from './schema';
 
 import { createId } from '../records/fields';
 import { formatContract } from './contract';
@@ -29,10 +30,20 @@ export function isSpread(position: Position): boolean {
   return position.trades.length > 1;
 }
 
+export function listOpenLegs(position: Position): Trade[] {
+  return position.trades.filter((trade) => trade.status === 'open');
+}
+
 /** "NIFTY 26300 CE" or "NIFTY spread". */
 export function formatPosition(position: Position): string {
   if (!isSpread(position)) return formatContract(position.firstTrade);
   return `${[...new Set(position.trades.map((trade) => trade.underlying))].join(' + ')} spread`;
+}
+
+/** "26100 / 26200", or "linked" for `legs` without an option. */
+export function formatStrikes(legs: readonly Trade[]): string {
+  const strikes = legs.flatMap((leg) => leg.strike ?? []).sort((left, right) => left - right);
+  return [...new Set(strikes)].join(' / ') || 'linked';
 }
 
 export function listPositionTags(position: Position): string[] {

@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+import type { Position } from '@niyam/core/trades/positions';
+import type { Trade } from '@niyam/core/trades/schema';
 
 import { useNavigation } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
@@ -9,6 +11,7 @@ import { formatInteger } from '@niyam/core/currency/format';
 import { formatShortDate } from '@niyam/core/time/format';
 import { formatContract, SIDE_LABELS } from '@niyam/core/trades/contract';
 import { calculateOpenQuantity } from '@niyam/core/trades/fills';
+import { formatPosition, formatStrikes } from '@niyam/core/trades/spreads';
 
 import { useToday } from '../../state/clock';
 import { TextButton } from '../../ui/Button';
@@ -16,32 +19,49 @@ import { Card } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { ExpiryActions } from '../../ui/trades/ExpiryActions';
-import { expiredTradesAtom } from './tradingAtoms';
+import { expiredPositionsAtom } from './tradingAtoms';
 
 const MAX_ROW_COUNT = 4;
 
-export function ExpiredTradesCard(): ReactNode {
+function ExpiredPositionRow({ position, legs }: { position: Position; legs: readonly Trade[] }): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
-  const trades = useAtomValue(expiredTradesAtom);
-  if (trades.length === 0) return null;
+  const firstLeg = legs[0]!;
+  const [title, details] =
+    legs.length > 1
+      ? [formatPosition(position), formatStrikes(legs)]
+      : [
+          formatContract(firstLeg),
+          `${SIDE_LABELS[firstLeg.side]} ${formatInteger(calculateOpenQuantity(firstLeg.fills))}`,
+        ];
+
+  return (
+    <View>
+      <ListRow
+        icon={CalendarClock}
+        iconColor="warning"
+        title={title}
+        subtitle={`${details} · expired ${formatShortDate(firstLeg.expiry ?? today, today)}`}
+        hasChevron
+        onPress={() => navigation.navigate('TradeDetail', { tradeId: firstLeg.id })}
+      />
+      <ExpiryActions position={position} legs={legs} />
+    </View>
+  );
+}
+
+export function ExpiredTradesCard(): ReactNode {
+  const navigation = useNavigation();
+  const rows = useAtomValue(expiredPositionsAtom);
+  if (rows.length === 0) return null;
+
   return (
     <Card gap={4}>
-      <SectionHeader title={`Expired and still open · ${trades.length}`} />
-      {trades.slice(0, MAX_ROW_COUNT).map((trade) => (
-        <View key={trade.id}>
-          <ListRow
-            icon={CalendarClock}
-            iconColor="warning"
-            title={formatContract(trade)}
-            subtitle={`${SIDE_LABELS[trade.side]} ${formatInteger(calculateOpenQuantity(trade.fills))} · expired ${formatShortDate(trade.expiry ?? today, today)}`}
-            hasChevron
-            onPress={() => navigation.navigate('TradeDetail', { tradeId: trade.id })}
-          />
-          <ExpiryActions trade={trade} />
-        </View>
+      <SectionHeader title={`Expired and still open · ${rows.length}`} />
+      {rows.slice(0, MAX_ROW_COUNT).map((row) => (
+        <ExpiredPositionRow key={row.position.id} {...row} />
       ))}
-      {trades.length > MAX_ROW_COUNT && (
+      {rows.length > MAX_ROW_COUNT && (
         <TextButton
           label="See all in the Journal"
           onPress={() => navigation.navigate('Main', { screen: 'Trades', params: { segment: 'journal' } })}

@@ -3,7 +3,7 @@ import { atom } from 'jotai';
 import { getLimitStatus } from '@niyam/core/discipline/limitStatus';
 import { sumAutoContributions } from '@niyam/core/goals/contributions';
 import { convertDateToDayNumber } from '@niyam/core/time/ist';
-import { listExpiredTrades } from '@niyam/core/trades/openPositions';
+import { listExpiredLegs } from '@niyam/core/trades/openPositions';
 import { getPositionsClosedOn } from '@niyam/core/trades/positionIndex';
 
 import { currentMinuteAtom, todayAtom } from '../../state/clock';
@@ -20,8 +20,10 @@ export const limitStatusAtom = atom((get) =>
   getLimitStatus(get(positionIndexAtom), get(currentLimitsAtom), get(currentMinuteAtom)),
 );
 
-export const expiredTradesAtom = atom((get) =>
-  listExpiredTrades(get(positionIndexAtom).openPositions, get(currentMinuteAtom)),
+export const expiredPositionsAtom = atom((get) =>
+  get(positionIndexAtom)
+    .openPositions.map((position) => ({ position, legs: listExpiredLegs(position, get(currentMinuteAtom)) }))
+    .filter(({ legs }) => legs.length > 0),
 );
 
 export const allocatedTodayAtom = atom((get) =>

@@ -20,6 +20,8 @@ interface ClosedPositionsScreenProps {
   /** In exit order. */
   positions: readonly ClosedPosition[];
   emptyState: ReactNode;
+  /** An `AddButton`. */
+  children?: ReactNode;
 }
 
 export function ClosedPositionsScreen({
@@ -27,6 +29,7 @@ export function ClosedPositionsScreen({
   caption,
   positions,
   emptyState,
+  children,
 }: ClosedPositionsScreenProps): ReactNode {
   const { netPnl, winRate } = useMemo(() => calculateStatistics(positions), [positions]);
   return (
@@ -45,6 +48,7 @@ export function ClosedPositionsScreen({
           </Card>
         }
       />
+      {children}
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import { convertDateToDayNumber } from '@niyam/core/time/ist';
 import { getPositionsClosedOn } from '@niyam/core/trades/positionIndex';
 
 import { positionIndexAtom } from '../../state/positions';
+import { AddButton } from '../../ui/AddButton';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { ClosedPositionsScreen } from './ClosedPositionsScreen';
@@ -19,15 +20,18 @@ export function DayTradesScreen({ route }: StaticScreenProps<{ date: string }>):
   const { date } = route.params;
   const navigation = useNavigation();
   const positions = getPositionsClosedOn(useAtomValue(positionIndexAtom), convertDateToDayNumber(date));
+  const openTradeForm = (): void => navigation.navigate('TradeForm', { date });
   return (
     <ClosedPositionsScreen
       title={formatDate(date, 'ddd, D MMM YYYY')}
       positions={positions}
       emptyState={
         <EmptyState icon={CalendarDays} title="No trades closed" hint="Traded on this day? You can still log it.">
-          <Button label="Log a trade" icon={Plus} onPress={() => navigation.navigate('TradeForm', { date })} />
+          <Button label="Log a trade" icon={Plus} onPress={openTradeForm} />
         </EmptyState>
       }
-    />
+    >
+      {positions.length > 0 && <AddButton label="Add trade" onPress={openTradeForm} />}
+    </ClosedPositionsScreen>
   );
 }

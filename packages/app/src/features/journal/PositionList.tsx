@@ -11,7 +11,7 @@ import { formatDayLabel } from '@niyam/core/time/format';
 import { convertDayNumberToDate } from '@niyam/core/time/ist';
 import { listJournalDays } from '@niyam/core/trades/journalDays';
 import { createPositionMatcher, EMPTY_FILTER } from '@niyam/core/trades/journalFilter';
-import { sumOpenRisk } from '@niyam/core/trades/openPositions';
+import { summarizeOpenRisk } from '@niyam/core/trades/openPositions';
 
 import { useToday } from '../../state/clock';
 import { Divider } from '../../ui/layout';
@@ -41,9 +41,10 @@ function createGroupItems(header: ListItem, positions: readonly Position[]): Lis
 }
 
 function OpenHeader({ positions }: { positions: readonly Position[] }): ReactNode {
-  const risk = sumOpenRisk(positions);
+  const { risk, unlimitedCount } = summarizeOpenRisk(positions);
+  const unlimitedText = risk > 0 && unlimitedCount > 0 ? ` · ${unlimitedCount} with no stop` : '';
   return (
-    <SectionHeader title={`Open · ${positions.length}`} isInList>
+    <SectionHeader title={`Open · ${positions.length}${unlimitedText}`} isInList>
       {risk > 0 && <Text variant="strong">{`${formatAmount(risk)} at risk`}</Text>}
     </SectionHeader>
   );

@@ -13,7 +13,7 @@ import SquareCheck from 'lucide-react-native/icons/square-check';
 import { StyleSheet, View } from 'react-native';
 
 import { getPositionFlags } from '@niyam/core/discipline/flagIndex';
-import { isSpread, unlinkTrades } from '@niyam/core/trades/spreads';
+import { isSpread, listOpenLegs, unlinkTrades } from '@niyam/core/trades/spreads';
 
 import { useCommitAction } from '../../state/actions';
 import { flagIndexAtom } from '../../state/flags';
@@ -21,6 +21,7 @@ import { useDeleteTrades } from '../../state/useDeleteTrades';
 import { TextButton } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { Icon } from '../../ui/Icon';
+import { Row } from '../../ui/layout';
 import { SwipeToDelete } from '../../ui/SwipeToDelete';
 import { SpreadRow, TradeRow } from './TradeRow';
 
@@ -47,10 +48,17 @@ function SwipeableTradeRow({ trade, ...props }: SwipeableRowProps & { trade: Tra
 }
 
 function ExpandableSpreadRow({ position, ...props }: SwipeableRowProps & { position: Position }): ReactNode {
+  const navigation = useNavigation();
   const deleteTrades = useDeleteTrades();
   const commitAction = useCommitAction();
   const [isExpanded, setIsExpanded] = useRecyclingState(false, [position.id]);
   const tradeIds = position.trades.map((trade) => trade.id);
+  const closeButton = position.pnl === null && (
+    <Chip
+      label="Close"
+      onPress={() => navigation.navigate('SpreadExitForm', { position, legs: listOpenLegs(position), kind: 'close' })}
+    />
+  );
   return (
     <>
       <SwipeToDelete
@@ -62,6 +70,7 @@ function ExpandableSpreadRow({ position, ...props }: SwipeableRowProps & { posit
           <SpreadRow
             position={position}
             aria-expanded={isExpanded}
+            trailing={closeButton}
             accessory={<Icon icon={isExpanded ? ChevronUp : ChevronDown} />}
             {...props}
             {...rowProps}
@@ -77,10 +86,16 @@ function ExpandableSpreadRow({ position, ...props }: SwipeableRowProps & { posit
               flags={props.flags.filter((flag) => flag.trade === trade && flag.type === 'stoploss')}
             />
           ))}
-          <TextButton
-            label="Unlink legs"
-            onPress={() => commitAction((transaction) => unlinkTrades(transaction, tradeIds))}
-          />
+          <Row wrap justify="space-between">
+            <TextButton
+              label="Add a leg"
+              onPress={() => navigation.navigate('TradeForm', { legOf: position.trades.at(-1) })}
+            />
+            <TextButton
+              label="Unlink legs"
+              onPress={() => commitAction((transaction) => unlinkTrades(transaction, tradeIds))}
+            />
+          </Row>
         </View>
       )}
     </>

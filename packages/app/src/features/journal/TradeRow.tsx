@@ -9,7 +9,8 @@ import { formatIstTime } from '@niyam/core/time/format';
 import { formatContract, SIDE_LABELS } from '@niyam/core/trades/contract';
 import { calculateBookedPnl, calculateOpenQuantity } from '@niyam/core/trades/fills';
 import { formatQuantity } from '@niyam/core/trades/lotSize';
-import { formatPosition } from '@niyam/core/trades/spreads';
+import { sumBookedPnl } from '@niyam/core/trades/openPositions';
+import { formatPosition, formatStrikes, listOpenLegs } from '@niyam/core/trades/spreads';
 
 import { useLotSize } from '../../state/tradeEditing';
 import { JournalRowLayout } from './JournalRowLayout';
@@ -28,6 +29,14 @@ function formatTradeDetails(trade: Trade, lotSize: number | null): string {
   if (trade.stopLoss !== null) parts.push(`SL ${formatPrice(trade.stopLoss)}`);
   if (openQty < trade.qty) parts.push(`${formatPnl(calculateBookedPnl(trade.fills))} booked`);
   return parts.join(' · ');
+}
+
+function formatSpreadDetails(position: Position): string {
+  const openLegs = listOpenLegs(position);
+  const isPartlyClosed = openLegs.length > 0 && openLegs.length < position.trades.length;
+  return isPartlyClosed
+    ? `${openLegs.length} open · ${formatPnl(sumBookedPnl([position]))} booked`
+    : formatStrikes(position.trades);
 }
 
 interface RowProps extends JournalRowControls {
@@ -50,13 +59,12 @@ export function TradeRow({ trade, ...props }: RowProps & { trade: Trade }): Reac
 }
 
 export function SpreadRow({ position, ...props }: RowProps & { position: Position }): ReactNode {
-  const strikes = position.trades.flatMap((trade) => trade.strike ?? []).sort((left, right) => left - right);
   return (
     <JournalRowLayout
       title={formatPosition(position)}
       sideLabel={formatCount(position.trades.length, 'leg')}
       sideColor="chartTertiary"
-      details={[...new Set(strikes)].join(' / ') || 'linked'}
+      details={formatSpreadDetails(position)}
       pnl={position.pnl}
       exitTime={position.pnl === null ? null : formatExitTime(position.lastTrade)}
       {...props}

@@ -6,13 +6,14 @@ import { useNavigation } from '@react-navigation/native';
 
 import { formatAmount, formatCount, formatInteger, formatPnl } from '@niyam/core/currency/format';
 import { formatContract, SIDE_LABELS } from '@niyam/core/trades/contract';
-import { unlinkTrades } from '@niyam/core/trades/spreads';
+import { listOpenLegs, unlinkTrades } from '@niyam/core/trades/spreads';
 
 import { useCommitAction } from '../../state/actions';
 import { usePositionAllocations } from '../../state/usePositionAllocations';
 import { getPnlColor } from '../../theme/themes';
 import { TextButton } from '../../ui/Button';
 import { ListCard } from '../../ui/Card';
+import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { PnlText } from '../../ui/PnlText';
 import { SectionHeader } from '../../ui/SectionHeader';
@@ -20,6 +21,7 @@ import { SectionHeader } from '../../ui/SectionHeader';
 export function SpreadCard({ trade, position }: { trade: Trade; position: Position }): ReactNode {
   const navigation = useNavigation();
   const commitAction = useCommitAction();
+  const openLegs = listOpenLegs(position);
   return (
     <>
       <SectionHeader title={`Spread · ${formatCount(position.trades.length, 'leg')}`}>
@@ -36,10 +38,18 @@ export function SpreadCard({ trade, position }: { trade: Trade; position: Positi
             onPress={leg === trade ? undefined : () => navigation.navigate('TradeDetail', { tradeId: leg.id })}
           />
         ))}
-        <TextButton
-          label="Unlink this leg"
-          onPress={() => commitAction((transaction) => unlinkTrades(transaction, [trade.id]))}
-        />
+        <Row wrap justify="space-between">
+          <TextButton
+            label="Unlink this leg"
+            onPress={() => commitAction((transaction) => unlinkTrades(transaction, [trade.id]))}
+          />
+          {openLegs.length > 1 && (
+            <TextButton
+              label="Close spread"
+              onPress={() => navigation.navigate('SpreadExitForm', { position, legs: openLegs, kind: 'close' })}
+            />
+          )}
+        </Row>
       </ListCard>
     </>
   );

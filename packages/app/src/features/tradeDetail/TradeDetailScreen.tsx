@@ -14,7 +14,7 @@ import { useCallback } from 'react';
 
 import { getPositionFlags } from '@niyam/core/discipline/flagIndex';
 import { formatContract } from '@niyam/core/trades/contract';
-import { isExpiredOpenTrade } from '@niyam/core/trades/openPositions';
+import { listExpiredLegs } from '@niyam/core/trades/openPositions';
 import { getPositionId } from '@niyam/core/trades/positions';
 import { isSpread } from '@niyam/core/trades/spreads';
 
@@ -73,7 +73,7 @@ function OpenTradeFooter({ trade }: { trade: Trade }): ReactNode {
 function TradeDetail({ trade, position }: { trade: Trade; position: Position }): ReactNode {
   const navigation = useNavigation();
   const deleteTrades = useDeleteTrades();
-  const nowMs = useAtomValue(currentMinuteAtom);
+  const expiredLegs = listExpiredLegs(position, useAtomValue(currentMinuteAtom));
   const flags = getPositionFlags(useAtomValue(flagIndexAtom), position).filter(
     (flag) => flag.type !== 'stoploss' || flag.trade === trade,
   );
@@ -95,10 +95,14 @@ function TradeDetail({ trade, position }: { trade: Trade; position: Position }):
     >
       <ScreenContent>
         <TradeHeadline trade={trade} />
-        {isExpiredOpenTrade(trade, nowMs) && (
+        {expiredLegs.includes(trade) && (
           <Card>
-            <Text color="warning">This contract has expired. How did it end?</Text>
-            <ExpiryActions trade={trade} />
+            <Text color="warning">
+              {expiredLegs.length > 1
+                ? `${expiredLegs.length} legs of this spread have expired. How did they end?`
+                : 'This contract has expired. How did it end?'}
+            </Text>
+            <ExpiryActions position={position} legs={expiredLegs} />
           </Card>
         )}
         <TradePriceChart trade={trade} isStopLossMissed={flags.some((flag) => flag.type === 'stoploss')} />

@@ -5,13 +5,19 @@ import { atom, useAtomValue } from 'jotai';
 import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import { groupBy } from '@niyam/core/collections/arrays';
 import { INDEX_NAMES } from '@niyam/core/marketData/indices';
 import { INSTRUMENT_LABELS, isOption } from '@niyam/core/trades/contract';
 import { normalizeUnderlying } from '@niyam/core/trades/form/tradeFields';
 import { findNearestExpiry } from '@niyam/core/trades/form/tradeFormInput';
 import { needsTypedLotSize } from '@niyam/core/trades/form/tradeFormSchema';
-import { suggestFromSymbol, suggestInstrumentType, suggestSize } from '@niyam/core/trades/form/tradeFormSuggestions';
-import { listRecentValues } from '@niyam/core/trades/recentValues';
+import {
+  isSymbolPrefix,
+  suggestExpiry,
+  suggestFromSymbol,
+  suggestInstrumentType,
+  suggestSize,
+} from '@niyam/core/trades/form/tradeFormSuggestions';
 
 import { settingsAtom } from '../../state/collections';
 import { positionIndexAtom } from '../../state/positions';
@@ -22,19 +28,18 @@ import { SelectField } from '../../ui/form/SelectField';
 import { TextField } from '../../ui/form/TextField';
 import { createOptions } from '../../ui/options';
 import { ExpiryField } from './ExpiryField';
-import { setFields, suggestFields } from './tradeForm';
+import { getChosenValue, setFields, suggestFields } from './tradeForm';
 
 const SUGGESTION_COUNT = 6;
 const RECENT_POSITION_COUNT = 500;
 const INSTRUMENT_OPTIONS = createOptions(INSTRUMENT_LABELS);
 const OPTION_TYPE_OPTIONS = createOptions({ CE: 'CE', PE: 'PE' });
 
-const knownUnderlyingsAtom = atom((get) => [
-  ...new Set([
-    ...listRecentValues(get(positionIndexAtom).positions.slice(-RECENT_POSITION_COUNT), (trade) => [trade.underlying]),
-    ...INDEX_NAMES,
-  ]),
-]);
+/** Both the underlyings and their trades are newest first. */
+const recentTradesByUnderlyingAtom = atom((get) => {
+  const positions = get(positionIndexAtom).positions.slice(-RECENT_POSITION_COUNT);
+  return groupBy(positions.flatMap((position) => position.trades).reverse(), (trade) => trade.underlying);
+});
 
 /** While a name is partly typed, the chips complete it. */
 function listSuggestions(knownUnderlyings: string[], underlying: string): string[] {
@@ -47,7 +52,8 @@ function listSuggestions(knownUnderlyings: string[], underlying: string): string
 export function ContractFields({ form, isNewTrade }: TradeFormSectionProps & { isNewTrade: boolean }): ReactNode {
   const { control } = form;
   const { stockLotSizes } = useAtomValue(settingsAtom);
-  const knownUnderlyings = useAtomValue(knownUnderlyingsAtom);
+  const recentTradesByUnderlying = useAtomValue(recentTradesByUnderlyingAtom);
+  const knownUnderlyings = [...new Set([...recentTradesByUnderlying.keys(), ...INDEX_NAMES])];
   const [underlyingText, instrumentType] = useWatch({ control, name: ['underlying', 'instrumentType'] });
   const underlying = normalizeUnderlying(underlyingText);
   const appliedUnderlyingRef = useRef(underlying);
@@ -56,26 +62,44 @@ export function ContractFields({ form, isNewTrade }: TradeFormSectionProps & { i
     if (isNewTrade) suggestFields(form, suggestSize(form.getValues(), stockLotSizes));
   }
 
-  function applyInstrument(): void {
-    if (isNewTrade) suggestFields(form, { expiry: findNearestExpiry(form.getValues(), form.getValues('entryDate')) });
+  function applyExpiryAndSize(): void {
+    if (isNewTrade) setFields(form, { expiry: suggestExpiry(form.getValues(), getChosenValue(form, 'expiry')) });
     applySize();
   }
 
+  function applyInstrument(): void {
+    setFields(form, { instrumentType: form.getValues('instrumentType') }, { shouldTouch: true });
+    applyExpiryAndSize();
+  }
+
+  /** A new trade takes the instrument and lots of the last trade in that underlying. */
   function applyUnderlying(text: string): void {
     const name = normalizeUnderlying(text);
     setFields(form, { underlying: name });
-    if (name === '' || name === appliedUnderlyingRef.current) return;
+    if (!isNewTrade || name === '' || name === appliedUnderlyingRef.current) return;
     appliedUnderlyingRef.current = name;
-    if (isNewTrade) suggestFields(form, { instrumentType: suggestInstrumentType(name, instrumentType), strike: '' });
-    applyInstrument();
+    const lastTrade = recentTradesByUnderlying.get(name)?.[0];
+    const types = { chosenType: getChosenValue(form, 'instrumentType'), lastTradedType: lastTrade?.instrumentType };
+    setFields(form, { instrumentType: suggestInstrumentType(name, types) });
+    suggestFields(form, { strike: '', qty: String(lastTrade?.qty ?? '') });
+    applyExpiryAndSize();
   }
 
   function applySymbol(text: string): void {
     const contract = suggestFromSymbol(text, form.getValues('entryDate'));
     if (!contract) return;
-    setFields(form, contract);
+    setFields(form, contract, { shouldTouch: true });
     appliedUnderlyingRef.current = form.getValues('underlying');
     applySize();
+  }
+
+  function handleChangeText(text: string): void {
+    if (!isSymbolPrefix(text)) applySymbol(text);
+  }
+
+  function handleBlur(text: string): void {
+    applySymbol(text);
+    applyUnderlying(form.getValues('underlying'));
   }
 
   return (
@@ -89,8 +113,8 @@ export function ContractFields({ form, isNewTrade }: TradeFormSectionProps & { i
           autoCapitalize="characters"
           autoCorrect={false}
           selectTextOnFocus
-          onChangeText={applySymbol}
-          onBlur={applyUnderlying}
+          onChangeText={handleChangeText}
+          onBlur={handleBlur}
         />
         <SelectField
           control={control}

@@ -19,7 +19,12 @@ import { TradeTimeField } from './TradeTimeField';
 
 const SIDE_OPTIONS = createOptions(SIDE_LABELS).map((option) => ({ ...option, color: option.value }));
 
-export function EntryFields({ form, isNewTrade }: TradeFormSectionProps & { isNewTrade: boolean }): ReactNode {
+interface EntryFieldsProps extends TradeFormSectionProps {
+  isNewTrade: boolean;
+  onTimeBlur: () => void;
+}
+
+export function EntryFields({ form, isNewTrade, onTimeBlur }: EntryFieldsProps): ReactNode {
   const { control } = form;
   const [underlying, instrumentType, expiry, lotSizeText, entryDate] = useWatch({
     control,
@@ -53,6 +58,7 @@ export function EntryFields({ form, isNewTrade }: TradeFormSectionProps & { isNe
           subject="Entry"
           date={entryDate}
           onChangeDate={changeEntryDate}
+          onBlur={onTimeBlur}
         />
       </FieldRow>
     </>

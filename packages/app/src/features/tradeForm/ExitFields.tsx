@@ -1,22 +1,22 @@
 import type { ReactNode } from 'react';
 import type { TradeFormSectionProps } from './tradeForm';
 
-import { useAtomValue } from 'jotai';
 import { useWatch } from 'react-hook-form';
 
 import { isOption } from '@niyam/core/trades/contract';
-import { suggestExitTime } from '@niyam/core/trades/form/tradeFormSuggestions';
 
-import { currentMinuteAtom } from '../../state/clock';
 import { FieldRow } from '../../ui/form/FieldRow';
 import { SwitchField } from '../../ui/form/SwitchField';
 import { TextField } from '../../ui/form/TextField';
 import { setFields } from './tradeForm';
 import { TradeTimeField } from './TradeTimeField';
 
-export function ExitFields({ form, isNewTrade }: TradeFormSectionProps & { isNewTrade: boolean }): ReactNode {
+interface ExitFieldsProps extends TradeFormSectionProps {
+  onPriceTyped: () => void;
+}
+
+export function ExitFields({ form, onPriceTyped }: ExitFieldsProps): ReactNode {
   const { control } = form;
-  const nowMs = useAtomValue(currentMinuteAtom);
   const [instrumentType, exitDate, exitPrice, isExpiredWorthless] = useWatch({
     control,
     name: ['instrumentType', 'exitDate', 'exitPrice', 'isExpiredWorthless'],
@@ -24,9 +24,8 @@ export function ExitFields({ form, isNewTrade }: TradeFormSectionProps & { isNew
   const canExpireWorthless = isOption(instrumentType) && exitPrice === '';
 
   function updateExitTime(priceText: string): void {
-    const input = form.getValues();
     if (priceText === '') setFields(form, { exitTime: '' });
-    else if (input.exitTime === '') setFields(form, suggestExitTime(input, nowMs, isNewTrade));
+    else onPriceTyped();
   }
 
   return (

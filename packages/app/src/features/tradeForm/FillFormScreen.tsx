@@ -120,7 +120,7 @@ export function FillFormScreen({ route }: StaticScreenProps<{ trade: Trade; subj
       }
       footer={
         <>
-          <OutcomeRow trade={preview} position={position} />
+          <OutcomeRow position={position} />
           <Button label="Save" isLoading={form.isSaving} onPress={() => form.submitForm(saveValues)} />
         </>
       }

@@ -5,16 +5,17 @@ import type { TradeFormInput, TradeFormValues } from '@niyam/core/trades/form/tr
 import type { Trade } from '@niyam/core/trades/schema';
 
 import Info from 'lucide-react-native/icons/info';
+import Link from 'lucide-react-native/icons/link';
 import { useState } from 'react';
 
 import { formatPnl } from '@niyam/core/currency/format';
-import { MARKET_OPEN_MINUTE } from '@niyam/core/marketData/tradingCalendar';
 import { getSettings } from '@niyam/core/settings/actions';
 import { getIstDate, getIstTimeMs } from '@niyam/core/time/ist';
 import { saveTradeForm } from '@niyam/core/trades/actions';
 import { formatContract } from '@niyam/core/trades/contract';
 import { createEditInput, createLegInput, createNewTradeInput } from '@niyam/core/trades/form/tradeFormInput';
 import { createTradeFormSchema, hasSimpleFills } from '@niyam/core/trades/form/tradeFormSchema';
+import { suggestExitTime } from '@niyam/core/trades/form/tradeFormSuggestions';
 import { findLastLoggedTrade } from '@niyam/core/trades/recentValues';
 
 import { useToast } from '../../state/feedback';
@@ -22,6 +23,7 @@ import { useRecordStore, useServices } from '../../state/store';
 import { useTradeTransaction } from '../../state/tradeEditing';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
+import { Chip } from '../../ui/Chip';
 import { FormScreen } from '../../ui/form/FormScreen';
 import { TextField } from '../../ui/form/TextField';
 import { useSaveForm } from '../../ui/form/useSaveForm';
@@ -30,6 +32,7 @@ import { ContractFields } from './ContractFields';
 import { EntryFields } from './EntryFields';
 import { ExitFields } from './ExitFields';
 import { TagsField } from './TagsField';
+import { setFields } from './tradeForm';
 import { FlagNotices, PreviewOutcome, RiskFields, TradePreviewProvider } from './TradePreview';
 import { useOtherLegs } from './useOtherLegs';
 
@@ -45,14 +48,17 @@ type TradeFormParams = {
 
 function createInitialInput(
   { editedTrade, similarTo, legOf, date }: TradeFormParams,
+  linkedLegs: readonly Trade[],
   journal: JournalReader,
   nowMs: number,
 ): TradeFormInput {
   const { stockLotSizes } = getSettings(journal);
   if (editedTrade) return createEditInput(editedTrade, stockLotSizes);
-  if (legOf) return createLegInput(legOf, stockLotSizes);
-  const entryAt = date && date !== getIstDate(nowMs) ? getIstTimeMs(date, MARKET_OPEN_MINUTE) : nowMs;
-  return createNewTradeInput(entryAt, stockLotSizes, similarTo ?? findLastLoggedTrade(journal.getRecords('trades')));
+  if (legOf) return createLegInput(legOf, linkedLegs, stockLotSizes, nowMs);
+  const template = similarTo ?? findLastLoggedTrade(journal.getRecords('trades'));
+  if (!date || date === getIstDate(nowMs)) return createNewTradeInput(nowMs, stockLotSizes, template);
+  // Another day has no default time: trades that shared one would flag each other as revenge trades.
+  return { ...createNewTradeInput(getIstTimeMs(date, 0), stockLotSizes, template), entryTime: '' };
 }
 
 function getTitle({ editedTrade, legOf }: TradeFormParams): string {
@@ -75,10 +81,17 @@ function TradeFormContent({
   const linkedLegs = useOtherLegs(legOf ?? editedTrade);
   const [formOptions] = useState(() => ({
     schema: createTradeFormSchema(editedTrade),
-    defaultValues: createInitialInput(params, store, clock.getTime()),
+    defaultValues: createInitialInput(params, linkedLegs, store, clock.getTime()),
   }));
   const form = useSaveForm(formOptions);
-  const sectionProps = { form, isNewTrade: !editedTrade };
+  const isNewTrade = !editedTrade;
+  const otherLegs = legOf ? [...linkedLegs, legOf] : linkedLegs;
+
+  function prefillExitTime(): void {
+    const input = form.getValues();
+    if (input.exitPrice === '' || input.exitTime !== '') return;
+    setFields(form, suggestExitTime(input, clock.getTime(), isNewTrade, legOf?.exitAt));
+  }
 
   async function saveTrade(values: TradeFormValues): Promise<Trade> {
     const trade = await runTradeTransaction((transaction, context) =>
@@ -88,28 +101,30 @@ function TradeFormContent({
       message:
         trade.pnl === null
           ? `Saved ${formatContract(trade)}`
-          : `Saved ${formatContract(trade)} at ${formatPnl(trade.pnl)}`,
+          : `Saved ${formatContract(trade)}: ${formatPnl(trade.pnl)}`,
     });
     return trade;
   }
 
-  async function saveAndAdd(values: TradeFormValues): Promise<'keepOpen'> {
-    const trade = await saveTrade(values);
-    onAddAnother(legOf ? { legOf: trade } : { similarTo: trade, date: getIstDate(trade.entryAt) });
-    return 'keepOpen';
+  function saveAndAdd(nextKind: 'trade' | 'leg'): void {
+    form.submitForm(async (values) => {
+      const trade = await saveTrade(values);
+      onAddAnother(nextKind === 'leg' ? { legOf: trade } : { similarTo: trade, date: getIstDate(trade.entryAt) });
+      return 'keepOpen';
+    });
   }
 
   const footer = (
     <>
       <PreviewOutcome />
       <Row wrap>
-        {!editedTrade && (
+        {isNewTrade && (
           <Button
-            label="Save and add"
+            label={legOf ? 'Add another leg' : 'Save and add'}
             variant="secondary"
             fill
             disabled={form.isSaving}
-            onPress={() => form.submitForm(saveAndAdd)}
+            onPress={() => saveAndAdd(legOf ? 'leg' : 'trade')}
           />
         )}
         <Button label="Save trade" fill isLoading={form.isSaving} onPress={() => form.submitForm(saveTrade)} />
@@ -118,9 +133,23 @@ function TradeFormContent({
   );
 
   return (
-    <TradePreviewProvider form={form} editedTrade={editedTrade} otherLegs={legOf ? [legOf, ...linkedLegs] : linkedLegs}>
-      <FormScreen form={form} title={getTitle(params)} footer={footer}>
-        {!editedTrade?.broker && <ContractFields {...sectionProps} />}
+    <TradePreviewProvider form={form} editedTrade={editedTrade} otherLegs={otherLegs}>
+      <FormScreen
+        form={form}
+        title={getTitle(params)}
+        actions={
+          isNewTrade && !legOf && <Chip label="Add a leg" icon={Link} isBorderless onPress={() => saveAndAdd('leg')} />
+        }
+        footer={footer}
+      >
+        {legOf && (
+          <Banner
+            icon={Link}
+            color="chartTertiary"
+            message={`Counts as one trade with ${otherLegs.map(formatContract).join(', ')}.`}
+          />
+        )}
+        {!editedTrade?.broker && <ContractFields form={form} isNewTrade={isNewTrade} />}
         {editedTrade && !hasSimpleFills(editedTrade) ? (
           <Banner
             icon={Info}
@@ -129,9 +158,9 @@ function TradeFormContent({
           />
         ) : (
           <>
-            <EntryFields {...sectionProps} />
+            <EntryFields form={form} isNewTrade={isNewTrade} onTimeBlur={prefillExitTime} />
             <FlagNotices cause="entry" />
-            <ExitFields {...sectionProps} />
+            <ExitFields form={form} onPriceTyped={prefillExitTime} />
           </>
         )}
         <RiskFields form={form} />

@@ -70,6 +70,5 @@ export function RiskFields({ form: { control } }: TradeFormSectionProps): ReactN
 }
 
 export function PreviewOutcome(): ReactNode {
-  const { trade, position } = usePreview();
-  return <OutcomeRow trade={trade} position={position} />;
+  return <OutcomeRow position={usePreview().position} />;
 }

@@ -20,6 +20,7 @@ interface TradeTimeFieldProps<Values extends FieldValues> extends Pick<FieldProp
   subject: 'Entry' | 'Exit';
   date: string;
   onChangeDate: (date: string) => void;
+  onBlur?: () => void;
 }
 
 /** A typed IST time ("934" becomes "9:34 am"), with a button that chooses its date. */
@@ -29,6 +30,7 @@ export function TradeTimeField<Values extends FieldValues>({
   subject,
   date,
   onChangeDate,
+  onBlur,
 }: TradeTimeFieldProps<Values>): ReactNode {
   const today = useToday();
   const nowMs = useAtomValue(currentMinuteAtom);
@@ -36,9 +38,10 @@ export function TradeTimeField<Values extends FieldValues>({
   const { field } = useController({ control, name });
   const dateLabel = date === today ? 'today' : formatShortDate(date, today);
 
-  function normalizeTime(text: string): void {
+  function handleBlur(text: string): void {
     const minuteOfDay = parseTradeTime(text);
     if (minuteOfDay !== null) field.onChange(formatMinuteOfDay(minuteOfDay));
+    onBlur?.();
   }
 
   return (
@@ -50,7 +53,7 @@ export function TradeTimeField<Values extends FieldValues>({
       hint={getTimeHint(date, field.value, nowMs)}
       inputMode="decimal"
       selectTextOnFocus
-      onBlur={normalizeTime}
+      onBlur={handleBlur}
       trailing={
         <>
           <IconButton

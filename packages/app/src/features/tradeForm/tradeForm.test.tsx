@@ -97,6 +97,33 @@ describe('Trade form', () => {
     expect(screen.getByRole('button', { name: '23 Feb' })).toBeSelected();
   });
 
+  it('lets a futures symbol be typed to its end', async () => {
+    await renderApp();
+    await pressControl('Log trade');
+    await runAndSettle(() => fireEvent.changeText(screen.getByLabelText('Underlying'), 'RELIANCE FUT'));
+
+    expect(screen.getByLabelText('Underlying')).toHaveDisplayValue('RELIANCE FUT');
+  });
+
+  it('keeps the strike of a typed symbol when its underlying is corrected', async () => {
+    await renderApp();
+    await pressControl('Log trade');
+    await fillFields({ Underlying: 'NIFY 26300 CE' });
+    await fillFields({ Underlying: 'NIFTY' });
+
+    expect(screen.getByLabelText('Strike')).toHaveDisplayValue('26300');
+  });
+
+  it('asks for the time of a trade added to an earlier day', async () => {
+    await renderApp({ records: { trades: [buildTrade({ entryTime: '2027-01-18 09:15' })] } });
+    await openTradesSegment('Calendar');
+    await pressControl(/^Mon, 18 Jan/);
+    await pressControl('Add trade');
+
+    expect(screen.getByRole('button', { name: 'Entry date: 18 Jan' })).toBeOnTheScreen();
+    expect(screen.getByLabelText('Entry time')).toHaveDisplayValue('');
+  });
+
   it('shows the estimate’s lines in the detail once a broker is chosen', async () => {
     await renderApp({ scenario: 'fresh' });
     await pressControl('Get started');
@@ -129,6 +156,51 @@ describe('Trade form', () => {
     await saveForm();
 
     expect(screen.getByText('Spread · 2 legs')).toBeOnTheScreen();
+  });
+});
+
+describe('Spreads', () => {
+  const LEG = { qty: 100, exitPrice: null, spreadId: 'spread' };
+  const trades = [
+    buildTrade({ ...LEG, side: 'short', strike: 26500, entryPrice: 60 }),
+    buildTrade({ ...LEG, side: 'long', strike: 26700, entryPrice: 20 }),
+  ];
+
+  it('counts legs logged in a row as one trade', async () => {
+    await openFilledForm();
+    await pressControl('Add a leg');
+    await fillFields({ Strike: '26500', 'Entry price': '40' });
+    await saveForm();
+
+    expect(screen.getByText('1 of 5 trades used')).toBeOnTheScreen();
+  });
+
+  it('closes every leg from one form', async () => {
+    await renderApp({ records: { trades } });
+    await openTradesSegment('Journal');
+    await pressControl('Close');
+    await fillFields({ 'Price of NIFTY 26500 CE': '30', 'Price of NIFTY 26700 CE': '5' });
+    await saveForm('Save');
+
+    expect(screen.getByRole('button', { name: 'NIFTY spread, 2 legs, 26500 / 26700, +₹1,500' })).toBeOnTheScreen();
+  });
+
+  it('expires every leg with one tap on Home', async () => {
+    const { clock } = await renderApp({ records: { trades } });
+    clock.setTime(parseIstTime('16:00'));
+    await pressControl('Expired worthless');
+
+    expect(screen.getByRole('button', { name: /^Today’s net P&L: \+₹4,000, 1 win/ })).toBeOnTheScreen();
+  });
+
+  it('settles one leg and expires the other', async () => {
+    const { clock } = await renderApp({ records: { trades } });
+    clock.setTime(parseIstTime('16:00'));
+    await pressControl('Settled at…');
+    await fillFields({ 'Price of NIFTY 26500 CE': '50' });
+    await saveForm('Save');
+
+    expect(screen.getByRole('button', { name: /^Today’s net P&L: −₹1,000,/ })).toBeOnTheScreen();
   });
 });
 
@@ -175,6 +247,15 @@ describe('Expired contracts on Home', () => {
     await pressControl('Expired worthless');
 
     expect(screen.getByRole('button', { name: /^Today’s net P&L: −₹900,/ })).toBeOnTheScreen();
+  });
+
+  it('closes one contract when a double tap reaches the next row', async () => {
+    const expiredTrade = { exitPrice: null, entryTime: '2027-01-12 10:00', expiry: '2027-01-12' };
+    await renderApp({ records: { trades: [buildTrade(expiredTrade), buildTrade(expiredTrade)] } });
+    const buttons = screen.getAllByRole('button', { name: 'Expired worthless' });
+    await runAndSettle(() => buttons.forEach((button) => fireEvent.press(button)));
+
+    expect(screen.getByText('Expired and still open · 1')).toBeOnTheScreen();
   });
 
   it('closes at a typed price with Settled at', async () => {

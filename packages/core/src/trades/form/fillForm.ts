@@ -6,7 +6,15 @@ import { createDependentSchema } from '../../forms/dependentSchema';
 import { amountField } from '../../forms/fields';
 import { createSettlementFill, upsertFill } from '../actions';
 import { calculateAveragePrice, calculateOpenQuantity } from '../fills';
-import { createManualFill, ENTRY_SIDES, EXIT_SIDES, findFillError, isSameMinute } from '../manualFills';
+import {
+  createManualFill,
+  ENTRY_SIDES,
+  EXIT_SIDES,
+  findFillError,
+  getSettlementTimeMs,
+  isSameMinute,
+} from '../manualFills';
+import { isExpiredOpenTrade } from '../openPositions';
 import { formatChargesInput } from '../tradeCharges';
 import { chargesField, createPriceField, quantityField } from './tradeFields';
 import { createTradeTimeField, formatTradeTimeInput } from './tradeTime';
@@ -38,6 +46,13 @@ function suggestQuantity(kind: NewFillKind, openQty: number, lotSize: number): n
   return openQty;
 }
 
+/** Now, but neither before the last fill of `trade` nor after its expiry. */
+export function suggestFillTime(trade: Trade, nowMs: number): number {
+  const lastFillTimeMs = trade.fills.at(-1)?.at ?? trade.entryAt;
+  if (trade.expiry && isExpiredOpenTrade(trade, nowMs)) return getSettlementTimeMs(trade.expiry, lastFillTimeMs);
+  return Math.max(nowMs, lastFillTimeMs);
+}
+
 export function createFillInput(
   trade: Trade,
   subject: FillFormSubject,
@@ -50,10 +65,10 @@ export function createFillInput(
     return { qty: String(subject.qty), price, ...formatTradeTimeInput(subject.at), ...commonInput };
   }
   const qty = suggestQuantity(subject, calculateOpenQuantity(trade.fills), lotSize ?? 1);
-  return { qty: String(qty), price: '', ...formatTradeTimeInput(Math.max(nowMs, trade.entryAt)), ...commonInput };
+  return { qty: String(qty), price: '', ...formatTradeTimeInput(suggestFillTime(trade, nowMs)), ...commonInput };
 }
 
-function createFill(
+export function createFill(
   trade: Trade,
   subject: FillFormSubject,
   qty: number,

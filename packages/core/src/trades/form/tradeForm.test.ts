@@ -7,9 +7,9 @@ import { parseIstTime } from '../../testing/time';
 import { buildFill, buildTrade } from '../../testing/tradeBuilders';
 import { buildPositionIndex } from '../positionIndex';
 import { createFillFormSchema, createFillInput } from './fillForm';
-import { createNewTradeInput } from './tradeFormInput';
+import { createLegInput, createNewTradeInput } from './tradeFormInput';
 import { createTradeFormSchema } from './tradeFormSchema';
-import { suggestExitTime, suggestFromSymbol } from './tradeFormSuggestions';
+import { suggestExitTime, suggestExpiry, suggestFromSymbol, suggestInstrumentType } from './tradeFormSuggestions';
 import { describeLots, getExpiryHint, getStopLossHint, getTimeHint } from './tradeHints';
 import { previewPosition } from './tradePreview';
 import { parseTradeTime } from './tradeTime';
@@ -83,6 +83,47 @@ describe('trade form defaults', () => {
     });
   });
 
+  it.each([
+    ['bank nifty 60000 ce', 'BANKNIFTY'],
+    ['Nifty 50 26300 CE', 'NIFTY'],
+    ['NIFTY 5000 CE', 'NIFTY'],
+  ])('reads the index in "%s" as %s', (text, expected) => {
+    expect(suggestFromSymbol(text, '2027-01-19')?.underlying).toBe(expected);
+  });
+
+  it.each<[...Parameters<typeof suggestInstrumentType>, string]>([
+    ['RELIANCE', {}, 'stock'],
+    ['RELIANCE', { lastTradedType: 'stock_future' }, 'stock_future'],
+    ['RELIANCE', { chosenType: 'index_option', lastTradedType: 'stock' }, 'stock_option'],
+    ['NIFTY', { chosenType: 'stock' }, 'index_option'],
+  ])('suggests for %s with %j the instrument %s', (underlying, types, expected) => {
+    expect(suggestInstrumentType(underlying, types)).toBe(expected);
+  });
+
+  it('replaces a chosen expiry that the new underlying does not have', () => {
+    expect(suggestExpiry({ ...VALID_INPUT, underlying: 'SENSEX' }, '2027-02-23')).toBe('2027-01-21');
+  });
+
+  it('keeps a chosen expiry that the new underlying has', () => {
+    expect(suggestExpiry({ ...VALID_INPUT, underlying: 'BANKNIFTY' }, '2027-02-23')).toBe('2027-02-23');
+  });
+
+  it('enters a leg at the time of the leg that was just logged', () => {
+    const leg = buildTrade({ exitPrice: null, entryTime: '09:30', createdAt: parseIstTime('14:59') });
+
+    expect(createLegInput(leg, [], [], NOW_MS).entryTime).toBe('9:30 am');
+  });
+
+  it('enters an adjustment of a running spread now', () => {
+    expect(createLegInput(buildTrade({ exitPrice: null, entryTime: '09:30' }), [], [], NOW_MS).entryTime).toBe(
+      '3:00 pm',
+    );
+  });
+
+  it('suggests the previous leg’s exit for a new leg', () => {
+    expect(suggestExitTime(VALID_INPUT, NOW_MS, true, parseIstTime('11:45')).exitTime).toBe('11:45 am');
+  });
+
   it('suggests the entry’s own day as the exit of a back-dated trade', () => {
     const input = { ...VALID_INPUT, entryDate: '2027-01-12', exitDate: '2027-01-12' };
 
@@ -146,6 +187,12 @@ describe('previewPosition', () => {
 describe('fill form', () => {
   it('suggests half the open lots for a partial exit', () => {
     expect(createFillInput(buildTrade({ qty: 325, exitPrice: null }), 'closePart', 65, NOW_MS).qty).toBe('130');
+  });
+
+  it('suggests the expiry as the exit of a contract that has expired', () => {
+    const input = createFillInput(buildTrade({ exitPrice: null }), 'close', 65, parseIstTime('2027-01-21 10:00'));
+
+    expect(input).toMatchObject({ date: '2027-01-19', time: '3:30 pm' });
   });
 
   it('accepts an exit typed in the same minute as an imported entry', () => {

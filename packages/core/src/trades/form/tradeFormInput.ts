@@ -3,12 +3,17 @@ import type { Contract, Trade } from '../schema';
 import type { TradeFormInput } from './tradeFormSchema';
 
 import { listUpcomingExpiries } from '../../marketData/expiries';
+import { MINUTE_MS } from '../../time/ist';
 import { findLotSize } from '../lotSize';
+import { isExpiredOpenTrade } from '../openPositions';
 import { formatChargesInput } from '../tradeCharges';
 import { isWorthlessExpiry } from './tradeFormSchema';
 import { formatTradeTimeInput } from './tradeTime';
 
 type TradeTemplate = Contract & Pick<Trade, 'side'> & { qty?: number };
+
+/** A leg that is added to a running spread this long after its last leg was logged is an adjustment. */
+const ADJUSTMENT_DELAY_MS = 15 * MINUTE_MS;
 
 const FIRST_TRADE_TEMPLATE: TradeTemplate = {
   underlying: 'NIFTY',
@@ -59,9 +64,20 @@ export function createNewTradeInput(
   };
 }
 
-/** A spread's next leg usually has the same time and size, the other side and another strike. */
-export function createLegInput(leg: Trade, stockLotSizes: StockLotSizes): TradeFormInput {
-  return createNewTradeInput(leg.entryAt, stockLotSizes, {
+function isAdjustment(legs: readonly Trade[], nowMs: number): boolean {
+  const isRunning = legs.some((leg) => leg.status === 'open' && !isExpiredOpenTrade(leg, nowMs));
+  return isRunning && legs.every((leg) => nowMs - leg.createdAt > ADJUSTMENT_DELAY_MS);
+}
+
+/** The next leg after `leg` has its size, the other side and another strike; and its time, unless it is an adjustment. */
+export function createLegInput(
+  leg: Trade,
+  otherLegs: readonly Trade[],
+  stockLotSizes: StockLotSizes,
+  nowMs: number,
+): TradeFormInput {
+  const entryAt = isAdjustment([leg, ...otherLegs], nowMs) ? nowMs : leg.entryAt;
+  return createNewTradeInput(entryAt, stockLotSizes, {
     ...leg,
     strike: null,
     side: leg.side === 'long' ? 'short' : 'long',

@@ -3,7 +3,6 @@ import type { Contract, Fill, InstrumentType, Side, Trade } from '../schema';
 
 import { z } from 'zod';
 
-import { convertToRupees } from '../../currency/paise';
 import { createDependentSchema, unusedField } from '../../forms/dependentSchema';
 import { createNameField, createOptionalField, notesField } from '../../forms/fields';
 import { MAX_TAG_COUNT } from '../../limits';
@@ -17,6 +16,7 @@ import {
   normalizeUnderlying,
   quantityField,
   stopLossField,
+  strikeField,
   tagField,
 } from './tradeFields';
 import { createTradeTimeField } from './tradeTime';
@@ -79,7 +79,7 @@ function createContractSchema(input: TradeFormInput): z.ZodType<Contract & Pick<
   if (!isOption(input.instrumentType)) return schema;
   return schema.extend({
     optionType: optionTypeSchema,
-    strike: createPriceField('Enter the strike').transform(convertToRupees),
+    strike: strikeField,
     expiry: z.string('Choose the expiry'),
   });
 }

@@ -4,15 +4,18 @@ import type { TradeEditContext } from '../applyTradeEdit';
 import type { PositionIndex } from '../positionIndex';
 import type { Position } from '../positions';
 import type { Fill, Trade } from '../schema';
+import type { SpreadExitValues } from './spreadExitForm';
 import type { TradeFormInput } from './tradeFormSchema';
 
 import { buildFlagIndex } from '../../discipline/flagIndex';
 import { getDayNumber } from '../../time/ist';
+import { getTypedCharges, upsertFill } from '../actions';
 import { applyTradeEdit } from '../applyTradeEdit';
+import { isOption } from '../contract';
 import { createManualFill, ENTRY_SIDES } from '../manualFills';
 import { buildPositionIndex, getPositionsClosedOn, getPositionsEnteredOn } from '../positionIndex';
 import { createSpreadPosition } from '../positions';
-import { chargesField, normalizeUnderlying, stopLossField } from './tradeFields';
+import { chargesField, normalizeUnderlying, stopLossField, strikeField } from './tradeFields';
 import { createExecutionSchema, hasSimpleFills } from './tradeFormSchema';
 import { createTradeTimeField } from './tradeTime';
 
@@ -29,12 +32,13 @@ function parsePreviewFills(input: TradeFormInput, previous: Trade | undefined, n
 
 /** The trade that a possibly incomplete form describes, for its live P&L, charges and flags. */
 export function previewTrade(input: TradeFormInput, previous: Trade | undefined, context: TradeEditContext): Trade {
+  const isOptionTrade = isOption(input.instrumentType);
   const edit = {
     id: previous?.id ?? PREVIEW_ID,
     underlying: normalizeUnderlying(input.underlying),
     instrumentType: input.instrumentType,
-    optionType: null,
-    strike: null,
+    optionType: isOptionTrade ? input.optionType : null,
+    strike: isOptionTrade ? (strikeField.safeParse(input.strike).data ?? null) : null,
     expiry: input.expiry,
     fills: parsePreviewFills(input, previous, context.nowMs),
     stopLoss: stopLossField.safeParse(input.stopLoss).data ?? null,
@@ -66,4 +70,22 @@ export function previewPosition(
   );
   const { flags } = buildFlagIndex(buildPositionIndex([...tradesById.values()]), rules);
   return { position, flags: flags.filter((flag) => flag.trade.id === trade.id) };
+}
+
+/** `position` as saving `exits` would leave it. */
+export function previewSpreadExit(
+  position: Position,
+  exits: SpreadExitValues['exits'],
+  context: TradeEditContext,
+): Position {
+  function applyExit(leg: Trade): Trade {
+    const exit = exits.find(({ tradeId }) => tradeId === leg.id);
+    if (!exit) return leg;
+    return applyTradeEdit(
+      leg,
+      { ...leg, fills: upsertFill(leg.fills, exit.fill), typedCharges: getTypedCharges(leg) },
+      context,
+    );
+  }
+  return createSpreadPosition([applyExit(position.firstTrade), ...position.trades.slice(1).map(applyExit)]);
 }
