@@ -28,6 +28,7 @@ async function restoreOnFreshInstall() {
   const services = await renderApp({ scenario: 'fresh' });
   await chooseFile(services, file.content);
   await pressControl('Restore');
+  await screen.findByText('Backup restored');
   return services;
 }
 
