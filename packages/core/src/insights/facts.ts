@@ -20,17 +20,17 @@ function createFlagFact(
   flagType: FlagType,
   flags: readonly Flag[],
 ): Finding {
-  // A set, because each leg of a spread can have a stop-loss flag.
-  const flaggedObservations = new Set<Observation>();
+  const flaggedObservations: Observation[] = [];
   let lossBeyondStop = 0;
   for (const flag of flags) {
     const observation = observationsByPosition.get(flag.position);
     if (!observation) continue;
-    flaggedObservations.add(observation);
+    flaggedObservations.push(observation);
     if (flag.type === 'stoploss') lossBeyondStop += flag.lossBeyondStop;
   }
 
-  const members = [...flaggedObservations];
+  // Only a stop-loss flag can repeat within a position, once for each leg.
+  const members = flagType === 'stoploss' ? [...new Set(flaggedObservations)] : flaggedObservations;
   const fact = {
     title: FLAG_FINDING_TITLES[flagType],
     certainty: 'fact',

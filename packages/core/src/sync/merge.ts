@@ -4,12 +4,13 @@ import type { Transaction } from '../storage/transaction';
 import type { RecordChange, RemoteDocument } from './protocol';
 
 import { COLLECTION_SCHEMAS } from '../records/collections';
+import { compileRecordSchema } from '../records/compileRecordSchema';
 import { tombstoneSchema } from '../records/fields';
 import { CloudError } from './cloudError';
 
 function parseRecord(collection: CollectionName, value: { deleted?: unknown }): z.ZodSafeParseResult<StoredRecord> {
   const schema: z.ZodType<StoredRecord> = value.deleted ? tombstoneSchema : COLLECTION_SCHEMAS[collection];
-  return schema.safeParse(value);
+  return compileRecordSchema(schema).safeParse(value);
 }
 
 export function parseDocument(collection: CollectionName, document: RemoteDocument): RecordChange {
