@@ -36,6 +36,7 @@ export function createFakeServices(): FakeServices {
     connectivity: createFakeConnectivity(),
     cloud: createFakeCloud(),
     haptics: { playImpact: () => undefined, playSelection: () => undefined },
+    systemUi: { setTheme: () => undefined },
     splashScreen: { hide: () => Promise.resolve() },
   };
 }

@@ -1,3 +1,4 @@
+import type { DeviceState } from '@niyam/core/storage/deviceState';
 import type { KeyValueStorage } from '@niyam/core/storage/keyValueStorage';
 import type { Clock } from '@niyam/core/time/clock';
 import type { Cloud } from './cloud';
@@ -21,5 +22,7 @@ export interface Services {
   /** Null when no Firebase project is configured. */
   cloud: Cloud | null;
   haptics: { playImpact: () => void; playSelection: () => void };
+  /** Applies the app's theme to what the OS draws: scroll bars, the navigation bar, menus and sheets. */
+  systemUi: { setTheme: (theme: DeviceState['theme']) => void };
   splashScreen: { hide: () => Promise<void> };
 }

@@ -3,6 +3,7 @@ import type { Connectivity, Services } from '../services';
 
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
+import { Appearance } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { trigger } from 'react-native-haptic-feedback';
 
@@ -29,6 +30,7 @@ export function createPhoneServices(project: FirebaseProject | null): Services {
     connectivity: createConnectivity(),
     cloud: project && createLazyCloud(async () => (await import('./phoneCloud')).createPhoneCloud(project)),
     haptics: { playImpact: () => trigger('impactLight'), playSelection: () => trigger('selection') },
+    systemUi: { setTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme) },
     splashScreen: { hide: () => BootSplash.hide({ fade: true }) },
   };
 }
