@@ -3,15 +3,16 @@ import type { FieldValues } from 'react-hook-form';
 import type { TextInput as NativeTextInput, TextInputProps } from 'react-native';
 import type { FieldProps } from './FieldFrame';
 
-import { useImperativeHandle, useRef, useState } from 'react';
+import { useContext, useImperativeHandle, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
+import { Platform, Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { TextInput } from 'react-native-paper';
 
 import { FONTS, TEXT_STYLES } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { useAmountMask } from '../amountMask';
+import { InitialFocusContext } from '../dialog/initialFocus';
 import { Row } from '../layout';
 import { Text } from '../Text';
 import { FIELD_PADDING, FieldFrame } from './FieldFrame';
@@ -42,6 +43,12 @@ export interface TextFieldProps<Values extends FieldValues> extends FieldProps<V
   onChangeText?: (text: string) => void;
 }
 
+/** An iOS number pad has none: given `enterKeyHint`, React Native would add a second toolbar below the form's. */
+function hasSubmitKey({ multiline, inputMode }: InputOptions): boolean {
+  const isNumberPad = inputMode === 'decimal' || inputMode === 'numeric';
+  return !multiline && !(isNumberPad && Platform.OS === 'ios');
+}
+
 export function TextField<Values extends FieldValues>({
   control,
   name,
@@ -52,6 +59,7 @@ export function TextField<Values extends FieldValues>({
   fill,
   trailing,
   placeholder,
+  autoFocus,
   onSubmit,
   onBlur,
   onChangeText,
@@ -67,8 +75,15 @@ export function TextField<Values extends FieldValues>({
   const [isFocused, setIsFocused] = useState(false);
   const textAlign = leading === undefined ? undefined : 'center';
   const inputRef = useRef<NativeTextInput>(null);
+  const dialogFocusRef = useContext(InitialFocusContext);
+
+  function focusInput(): void {
+    inputRef.current?.focus();
+  }
+
   // The form focuses its first invalid field, which scrolls that field's error into view.
-  useImperativeHandle(registerInput, () => ({ focus: () => inputRef.current?.focus() }), []);
+  useImperativeHandle(registerInput, () => ({ focus: focusInput }), []);
+  useImperativeHandle(autoFocus ? dialogFocusRef : null, () => ({ focus: focusInput }), []);
 
   function handleChangeText(text: string): void {
     field.onChange(text);
@@ -88,7 +103,7 @@ export function TextField<Values extends FieldValues>({
         <Pressable
           accessible={false}
           tabIndex={-1}
-          onPress={() => inputRef.current?.focus()}
+          onPress={focusInput}
           style={[
             styles.content,
             leading !== undefined && styles.afterLeading,
@@ -106,7 +121,8 @@ export function TextField<Values extends FieldValues>({
             onChangeText={handleChangeText}
             onFocus={() => setIsFocused(true)}
             onBlur={handleBlur}
-            {...(!inputOptions.multiline && {
+            autoFocus={autoFocus && !dialogFocusRef}
+            {...(hasSubmitKey(inputOptions) && {
               enterKeyHint: onSubmit ? 'done' : 'next',
               submitBehavior: 'submit',
               onSubmitEditing: onSubmit ?? (() => KeyboardController.setFocusTo('next')),
