@@ -22,7 +22,8 @@ function createTabOptions(icon: LucideIcon): BottomTabNavigationOptions {
 }
 
 export const MainTabs = createBottomTabNavigator({
-  screenOptions: { headerShown: false, freezeOnBlur: true },
+  // With `freezeOnBlur`, quick tab switches can leave the wrong tab on screen (react-native-screens#4518).
+  screenOptions: { headerShown: false },
   tabBar: (props) => <TabBar {...props} />,
   layout: ({ children }) => (
     <>

@@ -50,7 +50,8 @@ export function ListCard({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { borderRadius: RADII.card },
-  fill: { flex: 1 },
+  // On iOS, Paper stretches the layer that has the outline only if the style sets a height.
+  fill: { flex: 1, height: 'auto' },
   container: { flexGrow: 1 },
   content: { flexGrow: 1, padding: SPACING.card },
   rows: { paddingVertical: 2 },

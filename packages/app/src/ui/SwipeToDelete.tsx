@@ -16,6 +16,7 @@ import { Text } from './Text';
 const DELETE_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
 export interface SwipeableRowProps extends AccessibilityProps {
+  onTouchStart: () => void;
   onPress: () => void;
 }
 
@@ -30,7 +31,6 @@ interface SwipeToDeleteProps {
 export function SwipeToDelete({ itemId, onPress, onDelete, children }: SwipeToDeleteProps): ReactNode {
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
-
   const [isSwiping, setIsSwiping] = useRecyclingState(false, [itemId]);
 
   // FlashList recycles a row with its swipe offset.
@@ -52,7 +52,7 @@ export function SwipeToDelete({ itemId, onPress, onDelete, children }: SwipeToDe
       overshootRight={false}
       rightThreshold={64}
       onSwipeableOpenStartDrag={() => setIsSwiping(true)}
-      onSwipeableOpen={handleSwipe}
+      onSwipeableWillOpen={handleSwipe}
       onSwipeableClose={() => setIsSwiping(false)}
       childrenContainerStyle={styles.row}
       renderRightActions={() => (
@@ -64,7 +64,13 @@ export function SwipeToDelete({ itemId, onPress, onDelete, children }: SwipeToDe
         </Column>
       )}
     >
-      {children({ onPress: handlePress, accessibilityActions: DELETE_ACTIONS, onAccessibilityAction: onDelete })}
+      {children({
+        // A swipe that the system interrupts ends without `onSwipeableClose`.
+        onTouchStart: () => setIsSwiping(false),
+        onPress: handlePress,
+        accessibilityActions: DELETE_ACTIONS,
+        onAccessibilityAction: onDelete,
+      })}
     </ReanimatedSwipeable>
   );
 }

@@ -6,6 +6,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -28,6 +29,7 @@ function getDurationMs(toast: Toast): number {
 export function ToastHost(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => state.height);
   const maskText = useAmountMask();
   const [toast, setToast] = useAtom(toastAtom);
 
@@ -44,11 +46,13 @@ export function ToastHost(): ReactNode {
   }
 
   if (!toast) return null;
+  const bottom = Math.max(insets.bottom + BOTTOM_OFFSET, keyboardHeight + SPACING.screen);
   return (
     <Animated.View
+      testID="toast"
       entering={FadeIn.duration(DURATIONS_MS.transition)}
       exiting={FadeOut.duration(DURATIONS_MS.transition)}
-      style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET, pointerEvents: toast.action ? 'auto' : 'none' }]}
+      style={[styles.toast, { bottom, pointerEvents: toast.action ? 'auto' : 'none' }]}
     >
       <Row gap={10}>
         <Icon icon={toast.isError ? CircleAlert : CircleCheck} color={toast.isError ? 'loss' : 'accent'} />

@@ -7,6 +7,7 @@ import { RADII } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import { Column } from '../layout';
 import { Text } from '../Text';
+import { useErrorAnnouncement } from './useErrorAnnouncement';
 
 export interface FieldProps<Values extends FieldValues> {
   control: Control<Values, unknown, unknown>;
@@ -28,6 +29,7 @@ interface FieldFrameProps {
 
 export function FieldMessage({ error, hint }: Pick<FieldFrameProps, 'error' | 'hint'>): ReactNode {
   const styles = useStyles();
+  useErrorAnnouncement(error);
   const message = error ?? hint;
   if (!message) return null;
   return (

@@ -3,6 +3,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
+  KEYBOARD_HAS_ROUNDED_CORNERS,
   KeyboardAwareScrollView,
   KeyboardStickyView,
   KeyboardToolbar,
@@ -14,8 +15,11 @@ import { SPACING } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { Banner } from '../Banner';
 import { Screen, ScreenFooter } from '../Screen';
+import { useErrorAnnouncement } from './useErrorAnnouncement';
 
 const KEYBOARD_TOOLBAR_HEIGHT = 42;
+/** From iOS 26, the toolbar floats above the keyboard. */
+const KEYBOARD_TOOLBAR_MARGIN = KEYBOARD_HAS_ROUNDED_CORNERS ? 11 : 0;
 /** Space below the focused field for its error message. */
 const FIELD_CLEARANCE = 40;
 
@@ -29,7 +33,8 @@ export function FormLayout({ saveError, footer, children, ...screenProps }: Form
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const [footerHeight, setFooterHeight] = useState(0);
-  const footerOffset = KEYBOARD_TOOLBAR_HEIGHT - insets.bottom;
+  useErrorAnnouncement(saveError);
+  const footerOffset = KEYBOARD_TOOLBAR_HEIGHT + KEYBOARD_TOOLBAR_MARGIN - insets.bottom;
   const toolbarColors = {
     primary: colors.accent,
     disabled: colors.textMuted,
@@ -50,7 +55,10 @@ export function FormLayout({ saveError, footer, children, ...screenProps }: Form
               </ScreenFooter>
             </View>
           </KeyboardStickyView>
-          {isKeyboardVisible && <KeyboardToolbar theme={{ dark: toolbarColors, light: toolbarColors }} />}
+          {/* Always mounted: it enables its arrows on the focus event, which precedes the keyboard. */}
+          <View style={styles.toolbarLayer}>
+            <KeyboardToolbar aria-hidden={!isKeyboardVisible} theme={{ dark: toolbarColors, light: toolbarColors }} />
+          </View>
         </>
       }
     >
@@ -68,4 +76,6 @@ export function FormLayout({ saveError, footer, children, ...screenProps }: Form
 
 const styles = StyleSheet.create({
   fields: { gap: 8, paddingHorizontal: SPACING.screen, paddingTop: 4, paddingBottom: SPACING.screen },
+  // Clips the toolbar, which is below the screen's edge while the keyboard is closed.
+  toolbarLayer: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
 });
