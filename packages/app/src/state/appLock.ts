@@ -16,7 +16,8 @@ const isAuthenticatingAtom = atom(false);
 const isAppActiveAtom = atom(true);
 const backgroundStartMsAtom = atom<number | null>(null);
 
-export const isLockEnabledAtom = atom((get) => get(deviceStateAtom).appLockEnabled);
+/** The recovery screen's dialogs read this before the record store has opened. */
+export const isLockEnabledAtom = atom((get) => Boolean(get(recordStoreAtom)) && get(deviceStateAtom).appLockEnabled);
 export const isLockedAtom = atom((get) => get(isLockEnabledAtom) && !get(isOwnerVerifiedAtom));
 
 /** Whether the lock screen hides the journal: while locked, and in the task switcher. */
