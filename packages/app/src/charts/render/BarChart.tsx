@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { ColorName } from '../../theme/themes';
 
 import { Line, RoundedRect, vec } from '@shopify/react-native-skia';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RADII } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
@@ -36,6 +36,7 @@ interface BarChartProps {
 
 export function BarChart({ bars, color = 'profit', selectedIndex, onSelect }: BarChartProps): ReactNode {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const [width, handleLayout] = useLayoutWidth();
   const layout = calculateBarChartLayout(
     bars.map((bar) => bar.value),
@@ -77,13 +78,8 @@ export function BarChart({ bars, color = 'profit', selectedIndex, onSelect }: Ba
           onPress={() => onSelect(index)}
           style={styles.slot}
         >
-          <Text
-            variant="axis"
-            color={index === selectedIndex ? 'textStrong' : undefined}
-            allowFontScaling={false}
-            numberOfLines={1}
-          >
-            {slotWidth < MIN_LABEL_WIDTH ? bar.axisLabel.charAt(0) : bar.axisLabel}
+          <Text variant="axis" color={index === selectedIndex ? 'textStrong' : undefined} numberOfLines={1}>
+            {slotWidth < MIN_LABEL_WIDTH * fontScale ? bar.axisLabel.charAt(0) : bar.axisLabel}
           </Text>
         </Touchable>
       ))}
