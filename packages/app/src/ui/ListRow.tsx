@@ -84,6 +84,7 @@ const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.gap, minHeight: 52, paddingVertical: 10 },
   texts: { columnGap: SPACING.gap },
   // A value that would leave the titles less than this width wraps below them.
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+  // No `flexShrink`: Yoga ignores the basis of a row's only child that both grows and shrinks.
+  titles: { flexGrow: 1, flexBasis: 100, maxWidth: '100%' },
   compactTitles: { flexBasis: 140 },
 });
