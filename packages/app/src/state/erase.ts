@@ -1,6 +1,7 @@
 import { atom } from 'jotai';
 
 import { toastAtom } from './feedback';
+import { chosenPeriodAtom } from './period';
 import { recordStoreAtom, servicesAtom } from './store';
 
 /** Leaves a fresh install, which opens Onboarding. Rejects, with the journal intact, if storage cannot be cleared. */
@@ -11,6 +12,7 @@ export const eraseLocalDataAtom = atom(null, async (get, set): Promise<void> => 
   await get(recordStoreAtom).eraseAll();
   // An Undo toast holds a deleted record, and would write it into the erased store.
   set(toastAtom, null);
+  set(chosenPeriodAtom, null);
   // The journal is already erased, and the next start cancels the reminder again.
   await Promise.allSettled([notifications.cancelDailyReminder()]);
 });

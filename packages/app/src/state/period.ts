@@ -8,7 +8,7 @@ import { getPositionsClosedIn } from '@niyam/core/trades/positionIndex';
 import { todayAtom } from './clock';
 import { positionIndexAtom } from './positions';
 
-const chosenPeriodAtom = atom<Period | null>(null);
+export const chosenPeriodAtom = atom<Period | null>(null);
 
 const defaultPeriodAtom = atom((get): Period => {
   const { range } = resolvePeriod('financialYear', get(todayAtom));

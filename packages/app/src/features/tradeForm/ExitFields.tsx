@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { TradeFormSectionProps } from './tradeForm';
 
+import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { isOption } from '@niyam/core/trades/contract';
@@ -21,11 +22,19 @@ export function ExitFields({ form, onPriceTyped }: ExitFieldsProps): ReactNode {
     control,
     name: ['instrumentType', 'exitDate', 'exitPrice', 'isExpiredWorthless'],
   });
+  const clearedTimeRef = useRef('');
   const canExpireWorthless = isOption(instrumentType) && exitPrice === '';
 
+  /** A price that is deleted and typed again gets its time back, so correcting a typo does not move the exit. */
   function updateExitTime(priceText: string): void {
-    if (priceText === '') setFields(form, { exitTime: '' });
-    else onPriceTyped();
+    const exitTime = form.getValues('exitTime') || clearedTimeRef.current;
+    if (priceText === '') {
+      clearedTimeRef.current = exitTime;
+      setFields(form, { exitTime: '' });
+    } else {
+      setFields(form, { exitTime });
+      onPriceTyped();
+    }
   }
 
   return (

@@ -18,8 +18,8 @@ import { Dialog } from '../../ui/dialog/Dialog';
 import { TextField } from '../../ui/form/TextField';
 import { ChipField } from './ChipField';
 
-const RECENT_TAG_COUNT = 12;
-/** Offered until the user has tags of their own. */
+const OFFERED_TAG_COUNT = 12;
+/** Offered after the user's own tags, while the row has room. */
 const COMMON_TAGS = ['Breakout', 'Reversal', 'Scalp'];
 const tagFormSchema = z.object({ tag: tagField });
 
@@ -46,14 +46,14 @@ export function TagsField({ form: { control } }: TradeFormSectionProps): ReactNo
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const { field, fieldState } = useController({ control, name: 'tags' });
   const [initialTags] = useState(field.value);
-  const offeredTags = [
-    ...new Set([...initialTags, ...(recentTags.length > 0 ? recentTags.slice(0, RECENT_TAG_COUNT) : COMMON_TAGS)]),
-  ];
+  const offeredTags = [...new Set([...initialTags, ...[...recentTags, ...COMMON_TAGS].slice(0, OFFERED_TAG_COUNT)])];
   const newTags = field.value.filter((tag) => !offeredTags.includes(tag));
 
   function addTag(text: string): void {
     // An existing spelling wins, so that "breakout" and "Breakout" stay one tag in the statistics.
-    const tag = [...field.value, ...recentTags].find((known) => known.toLowerCase() === text.toLowerCase()) ?? text;
+    const tag =
+      [...field.value, ...recentTags, ...COMMON_TAGS].find((known) => known.toLowerCase() === text.toLowerCase()) ??
+      text;
     setIsDialogOpen(false);
     field.onChange([...new Set([...field.value, tag])]);
   }

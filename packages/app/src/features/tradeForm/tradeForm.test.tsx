@@ -97,6 +97,13 @@ describe('Trade form', () => {
     expect(screen.getByRole('button', { name: '23 Feb' })).toBeSelected();
   });
 
+  it('keeps offering the common tags after one has been used', async () => {
+    await renderApp({ records: { trades: [buildTrade({ tags: ['Breakout'] })] } });
+    await pressControl('Log trade');
+
+    expect(screen.getByRole('button', { name: 'Reversal' })).toBeOnTheScreen();
+  });
+
   it('lets a futures symbol be typed to its end', async () => {
     await renderApp();
     await pressControl('Log trade');
@@ -147,6 +154,23 @@ describe('Trade form', () => {
     await saveForm();
 
     expect(screen.getByLabelText('Net P&L: −₹500')).toBeOnTheScreen();
+  });
+
+  it('keeps the exit time when the exit price is deleted and typed again', async () => {
+    await openDetail(buildTrade({ entryTime: '2027-01-12 10:00', exitTime: '2027-01-12 10:30' }));
+    await pressControl('Edit trade');
+    await fillFields({ 'Exit price': '' });
+    await fillFields({ 'Exit price': '90' });
+
+    expect(screen.getByRole('button', { name: 'Exit date: 12 Jan' })).toBeOnTheScreen();
+    expect(screen.getByLabelText('Exit time')).toHaveDisplayValue('10:30 am');
+  });
+
+  it('announces on Home a goal that the trade achieves', async () => {
+    await openFilledForm({ records: { goals: [{ ...GOAL, target: 100_00 }] } });
+    await saveForm();
+
+    expect(await screen.findByText('Goal achieved')).toBeOnTheScreen();
   });
 
   it('makes a spread with Add a leg', async () => {
