@@ -143,6 +143,7 @@ export function ContractFields({ form, isNewTrade }: TradeFormSectionProps & { i
           label="Lot size"
           visibleLabel="Lot size · remembered for this stock"
           inputMode="numeric"
+          onChangeText={isNewTrade ? (lotSize) => suggestFields(form, { qty: lotSize }) : undefined}
         />
       )}
     </>

@@ -112,6 +112,14 @@ describe('Trade form', () => {
     expect(screen.getByLabelText('Underlying')).toHaveDisplayValue('RELIANCE FUT');
   });
 
+  it('starts a stock future at one lot of the typed size', async () => {
+    await renderApp();
+    await pressControl('Log trade');
+    await fillFields({ Underlying: 'RELIANCE FUT', 'Lot size': '500' });
+
+    expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('500');
+  });
+
   it('keeps the strike of a typed symbol when its underlying is corrected', async () => {
     await renderApp();
     await pressControl('Log trade');

@@ -42,7 +42,7 @@ export function ExpiryActions({ position, legs }: ExpiryActionsProps): ReactNode
     );
     const pnlText = formatPnl(sumBy(closedLegs, (leg) => leg.pnl ?? 0));
     showToast({
-      message: onlyLeg ? `Closed at ${pnlText}` : `${legs.length} legs closed at ${pnlText}`,
+      message: onlyLeg ? `Expired worthless: ${pnlText}` : `${legs.length} legs expired worthless: ${pnlText}`,
       action: { label: 'Undo', onPress: reopenLegs },
     });
   }
