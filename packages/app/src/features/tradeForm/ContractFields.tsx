@@ -9,7 +9,6 @@ import { groupBy } from '@niyam/core/collections/arrays';
 import { INDEX_NAMES } from '@niyam/core/marketData/indices';
 import { INSTRUMENT_LABELS, isOption } from '@niyam/core/trades/contract';
 import { normalizeUnderlying } from '@niyam/core/trades/form/tradeFields';
-import { findNearestExpiry } from '@niyam/core/trades/form/tradeFormInput';
 import { needsTypedLotSize } from '@niyam/core/trades/form/tradeFormSchema';
 import {
   isSymbolPrefix,

@@ -11,6 +11,7 @@ import { useWatch } from 'react-hook-form';
 
 import { getStopLossHint } from '@niyam/core/trades/form/tradeHints';
 import { previewPosition, previewTrade } from '@niyam/core/trades/form/tradePreview';
+import { parseTradeTime } from '@niyam/core/trades/form/tradeTime';
 
 import { disciplineRulesAtom } from '../../state/collections';
 import { positionIndexAtom } from '../../state/positions';
@@ -49,8 +50,11 @@ function usePreview(): Preview {
 }
 
 export function FlagNotices({ cause }: { cause: 'entry' | 'exit' }): ReactNode {
-  const flags = usePreview().flags.filter((flag) => (flag.type === 'stoploss') === (cause === 'exit'));
-  return flags.map((flag) => <FlagBanner key={flag.type} flag={flag} />);
+  const { input, flags } = usePreview();
+  if (parseTradeTime(input.entryTime) === null) return null;
+  return flags
+    .filter((flag) => (flag.type === 'stoploss') === (cause === 'exit'))
+    .map((flag) => <FlagBanner key={flag.type} flag={flag} />);
 }
 
 export function RiskFields({ form: { control } }: TradeFormSectionProps): ReactNode {

@@ -51,6 +51,7 @@ export function TradeTimeField<Values extends FieldValues>({
       label={`${subject} time`}
       visibleLabel={date === today ? `${subject} time · today` : `${subject} · ${dateLabel}`}
       hint={getTimeHint(date, field.value, nowMs)}
+      placeholder="Time"
       inputMode="decimal"
       selectTextOnFocus
       onBlur={handleBlur}

@@ -85,6 +85,14 @@ describe('Trade form', () => {
     );
   });
 
+  it('warns of no flag while the entry has no time', async () => {
+    await renderApp({ records: { trades: [buildTrade({ pnlRupees: -2013, exitTime: '14:54' })] } });
+    await pressControl('Log trade');
+    await fillFields({ 'Entry time': '' });
+
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+  });
+
   it('fills the contract from a pasted exchange symbol', async () => {
     await renderApp();
     await pressControl('Log trade');
