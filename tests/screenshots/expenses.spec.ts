@@ -50,3 +50,11 @@ test('expenses: long values on the 2nd of the month', async ({ app }) => {
   await app.pressControl('Previous month');
   await captureScreen(app, 'expenses-empty-month');
 });
+
+test('expenses: a due bill', async ({ app }) => {
+  const bill = buildExpense({ categoryId: 'bills', note: 'Electricity', seriesId: 'power', date: '2026-12-05' });
+  await openForScreenshots(app, { records: { expenses: [bill] } });
+  await app.pressControl('Money', 'tab');
+  await app.pressControl(/^Electricity/);
+  await captureScreen(app, 'expense-form-due-bill');
+});

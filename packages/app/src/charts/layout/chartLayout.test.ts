@@ -4,9 +4,9 @@ import { calculateLineChartLayout } from './lineChartLayout';
 import { calculatePriceLineTops } from './priceLinesLayout';
 import { downsampleSeries } from './series';
 
-function layOutValues(values: number[]) {
+function layOutValues(values: number[], includeZero = true) {
   const points = values.map((y, x) => ({ x, y }));
-  return calculateLineChartLayout({ points, comparisonPoints: [], plotWidth: 108, plotHeight: 114, includeZero: true });
+  return calculateLineChartLayout({ points, comparisonPoints: [], plotWidth: 108, plotHeight: 114, includeZero });
 }
 
 describe('line chart layout', () => {
@@ -20,6 +20,12 @@ describe('line chart layout', () => {
 
   it('draws all zeros through the middle', () => {
     expect(layOutValues([0, 0]).linePath).toBe('M4,60L104,60');
+  });
+
+  it('spaces the ticks of an unchanged ₹10 lakh far enough apart for distinct labels', () => {
+    const { valueTicks } = layOutValues([10_00_000_00, 10_00_000_00], false);
+
+    expect(valueTicks[1]!.value - valueTicks[0]!.value).toBeGreaterThanOrEqual(10_000_00);
   });
 
   it('puts zero at the top when every value is a loss', () => {

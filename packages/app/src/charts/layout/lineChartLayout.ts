@@ -9,8 +9,9 @@ export const AXIS_TAG_HEIGHT = 18;
 const PLOT_TOP = AXIS_TAG_HEIGHT / 2 + 1;
 /** Keeps a marker on the first or last point inside the canvas. */
 const PLOT_INSET = 4;
-/** The half-height of the value axis when every value is equal. */
-const FLAT_SERIES_PADDING_PAISE = 100_00;
+/** The value axis spans at least this share of its values, so that its rounded labels differ. */
+const MIN_VALUE_SPAN_RATIO = 0.05;
+const ALL_ZERO_SPAN_PAISE = 200_00;
 
 /** Three dates with their years need this width. */
 const MIN_THREE_TICK_WIDTH = 260;
@@ -46,6 +47,13 @@ function calculateExtent(values: number[], padding: number): [number, number] {
   return min === max ? [min - padding, max + padding] : [min, max];
 }
 
+function calculateValueDomain(values: number[]): [number, number] {
+  const [min, max] = calculateExtent(values, 0);
+  if (min === 0 && max === 0) return [-ALL_ZERO_SPAN_PAISE / 2, ALL_ZERO_SPAN_PAISE / 2];
+  const padding = Math.max(0, Math.abs(max) * MIN_VALUE_SPAN_RATIO - (max - min)) / 2;
+  return [min - padding, max + padding];
+}
+
 function listTickDays(dayNumbers: number[], plotWidth: number): number[] {
   const [firstDay, lastDay] = calculateExtent(dayNumbers, 0);
   if (firstDay === lastDay) return [firstDay];
@@ -63,7 +71,7 @@ export function calculateLineChartLayout(input: LineChartInput): LineChartLayout
   const values = [...series, ...comparisonSeries].map((point) => point.y);
 
   const scaleDay = scaleLinear(calculateExtent(dayNumbers, 1), [PLOT_INSET, plotWidth - PLOT_INSET]);
-  const scaleValue = scaleLinear(calculateExtent(includeZero ? [0, ...values] : values, FLAT_SERIES_PADDING_PAISE), [
+  const scaleValue = scaleLinear(calculateValueDomain(includeZero ? [0, ...values] : values), [
     plotHeight - PLOT_INSET,
     PLOT_TOP,
   ]);
