@@ -76,6 +76,16 @@ describe('saveTradeForm', () => {
     ).toEqual([{ goalId: 'car', allocPct: 10 }]);
   });
 
+  it('keeps a goal that the first leg alone had achieved in the next leg’s allocations', async () => {
+    const legOf = buildTrade({ pnlRupees: 3000, allocations: [{ goalId: 'car', allocPct: 10 }] });
+    const values = parseEdit(buildTrade({ pnlRupees: -2000 }), {});
+    const leg = await runWithTrades([legOf], (transaction) =>
+      saveTradeForm(transaction, { legOf }, values, { ...CONTEXT, allocations: [] }),
+    );
+
+    expect(leg.allocations).toEqual([{ goalId: 'car', allocPct: 10 }]);
+  });
+
   it('never changes stored allocations', async () => {
     expect((await editTrade(buildTrade({ allocations: [] }), { exitPrice: '120' })).allocations).toEqual([]);
   });

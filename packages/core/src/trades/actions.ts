@@ -5,7 +5,7 @@ import type { Fill, Trade } from './schema';
 
 import { UserFacingError } from '../errors';
 import { createId } from '../records/fields';
-import { applyTradeEdit } from './applyTradeEdit';
+import { applyTradeEdit, createLegContext } from './applyTradeEdit';
 import { calculateOpenQuantity } from './fills';
 import { saveStockLotSize } from './lotSize';
 import { createManualFill, EXIT_SIDES, findFillError, getSettlementTimeMs } from './manualFills';
@@ -30,7 +30,8 @@ export function saveTradeForm(
   const areFillsUnchanged = JSON.stringify(values.fills) === JSON.stringify(editedTrade?.fills);
   const fills = previous && areFillsUnchanged ? previous.fills : values.fills;
   if (lotSize !== null) saveStockLotSize(transaction, values.underlying, lotSize);
-  return transaction.putRecord('trades', applyTradeEdit(previous, { ...values, id, spreadId, fills }, context));
+  const trade = applyTradeEdit(previous, { ...values, id, spreadId, fills }, createLegContext(context, legOf));
+  return transaction.putRecord('trades', trade);
 }
 
 /** Adds `fill`, or replaces the fill that has its id, keeping execution order. */

@@ -1,6 +1,7 @@
 import type { BrokerPlan } from '../marketData/schema';
 import type { Allocation, Contract, Trade } from './schema';
 
+import { getDayNumber } from '../time/ist';
 import { calculateTradeFigures } from './fills';
 import { resolveCharges } from './tradeCharges';
 
@@ -34,4 +35,13 @@ export function applyTradeEdit(
   const figures = calculateTradeFigures(edit.fills, charges.charges);
   const allocations = base.allocations ?? (figures.status === 'closed' ? context.allocations : null);
   return { ...base, ...edit, ...charges, ...figures, allocations };
+}
+
+/**
+ * Closed legs that are logged together share the first one's allocations. Alone, a winning first leg can achieve a goal
+ * that the whole spread does not, and that goal would then be missing from the next leg's allocations.
+ */
+export function createLegContext(context: TradeEditContext, legOf: Trade | undefined): TradeEditContext {
+  if (!legOf?.allocations || getDayNumber(legOf.createdAt) !== getDayNumber(context.nowMs)) return context;
+  return { ...context, allocations: legOf.allocations };
 }

@@ -97,5 +97,5 @@ const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.gap, paddingVertical: 11 },
   sideBar: { width: 3, alignSelf: 'stretch', borderRadius: 2 },
   line: { columnGap: 8 },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 120, columnGap: 7 },
+  titles: { flexGrow: 1, flexBasis: 120, maxWidth: '100%', columnGap: 7 },
 });

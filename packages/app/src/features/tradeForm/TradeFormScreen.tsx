@@ -133,7 +133,7 @@ function TradeFormContent({
   );
 
   return (
-    <TradePreviewProvider form={form} editedTrade={editedTrade} otherLegs={otherLegs}>
+    <TradePreviewProvider form={form} editedTrade={editedTrade} legOf={legOf} otherLegs={otherLegs}>
       <FormScreen
         form={form}
         title={getTitle(params)}

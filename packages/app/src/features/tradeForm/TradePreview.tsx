@@ -9,6 +9,7 @@ import { useAtomValue } from 'jotai';
 import { createContext, use } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import { createLegContext } from '@niyam/core/trades/applyTradeEdit';
 import { getStopLossHint } from '@niyam/core/trades/form/tradeHints';
 import { previewPosition, previewTrade } from '@niyam/core/trades/form/tradePreview';
 import { parseTradeTime } from '@niyam/core/trades/form/tradeTime';
@@ -33,14 +34,21 @@ const PreviewContext = createContext<Preview | null>(null);
 
 interface TradePreviewProviderProps extends TradeFormSectionProps {
   editedTrade: Trade | undefined;
+  legOf: Trade | undefined;
   otherLegs: readonly Trade[];
   children: ReactNode;
 }
 
 /** Computes what saving would give. A keystroke renders only the components that read this context. */
-export function TradePreviewProvider({ form, editedTrade, otherLegs, children }: TradePreviewProviderProps): ReactNode {
+export function TradePreviewProvider({
+  form,
+  editedTrade,
+  legOf,
+  otherLegs,
+  children,
+}: TradePreviewProviderProps): ReactNode {
   const input = useWatch({ control: form.control }) as TradeFormInput;
-  const trade = previewTrade(input, editedTrade, useAtomValue(tradeEditContextAtom));
+  const trade = previewTrade(input, editedTrade, createLegContext(useAtomValue(tradeEditContextAtom), legOf));
   const outcome = previewPosition(trade, otherLegs, useAtomValue(positionIndexAtom), useAtomValue(disciplineRulesAtom));
   return <PreviewContext value={{ input, trade, ...outcome }}>{children}</PreviewContext>;
 }
