@@ -1,6 +1,6 @@
 import type { CollectionName, StoredRecord } from '../records/collections';
 
-const MAX_CHUNK_RECORD_COUNT = 200;
+export const MAX_CHUNK_RECORD_COUNT = 200;
 /** 1 MB at up to 3 UTF-8 bytes a code unit. Android cannot read a value above 2 MB. */
 const MAX_CHUNK_LENGTH = Math.floor(2 ** 20 / 3);
 

@@ -63,6 +63,15 @@ describe('record store', () => {
     expect(await Promise.race([commit, timer])).toBe('timer');
   });
 
+  it('refuses an action that needs more keys than one atomic write can hold', async () => {
+    const { store } = await openTestStore();
+    const commit = store.runTransaction((transaction) => {
+      for (let index = 0; index < 200_000; index++) transaction.putRecord('flagAcknowledgements', { id: `${index}` });
+    });
+
+    await expect(commit).rejects.toThrow('the limit is about 1,99,000 records');
+  });
+
   it('applies queued actions in order', async () => {
     const { store } = await openTestStore();
     const appendNote = (text: string) =>

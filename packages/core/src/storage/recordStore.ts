@@ -8,7 +8,7 @@ import type { Transaction } from './transaction';
 
 import { sumBy } from '../collections/arrays';
 import { UserFacingError } from '../errors';
-import { getChunkKey } from './chunks';
+import { getChunkKey, MAX_CHUNK_RECORD_COUNT } from './chunks';
 import { DEVICE_STATE_KEY } from './deviceState';
 import { StorageWriteError } from './errors';
 import { MAX_KEYS_PER_CALL, readAllEntries } from './keyValueStorage';
@@ -42,6 +42,14 @@ function throwWriteError(cause: unknown): never {
   throw new StorageWriteError(cause);
 }
 
+function assertKeyCount(keyCount: number): void {
+  if (keyCount > MAX_KEYS_PER_CALL) {
+    throw new UserFacingError(
+      'That is too much to save at once: the limit is about 1,99,000 records. Nothing was changed.',
+    );
+  }
+}
+
 async function planUpdates(snapshot: Snapshot, staged: StagedChanges): Promise<CollectionUpdate[]> {
   const updates: CollectionUpdate[] = [];
   for (const [collection, writes] of staged.writesByCollection) {
@@ -54,6 +62,10 @@ async function planUpdates(snapshot: Snapshot, staged: StagedChanges): Promise<C
 }
 
 async function commitChanges(storage: KeyValueStorage, snapshot: Snapshot, staged: StagedChanges): Promise<void> {
+  const recordCount = sumBy([...staged.writesByCollection.values()], (writes) => writes.size);
+  // A lower bound, checked before the slow serialization.
+  assertKeyCount(recordCount / MAX_CHUNK_RECORD_COUNT);
+
   const updates = await planUpdates(snapshot, staged);
   const deviceState = staged.deviceState ?? snapshot.deviceState;
 
@@ -61,11 +73,7 @@ async function commitChanges(storage: KeyValueStorage, snapshot: Snapshot, stage
   for (const { collection, chunkIndex, json } of updates) entries[getChunkKey(collection, chunkIndex)] = json;
   if (staged.deviceState || !snapshot.isPersisted) entries[DEVICE_STATE_KEY] = JSON.stringify(deviceState);
   if (!snapshot.isPersisted) entries[FORMAT_VERSION_KEY] = String(FORMAT_VERSION);
-  if (Object.keys(entries).length > MAX_KEYS_PER_CALL) {
-    throw new UserFacingError(
-      'That is too much to save at once: the limit is about 1,99,000 records. Nothing was changed.',
-    );
-  }
+  assertKeyCount(Object.keys(entries).length);
 
   await storage.setMany(entries).catch(throwWriteError);
 
