@@ -27,6 +27,16 @@ describe('parseBackup', () => {
       editBackup({ expenses: [{ ...backupV1.expenses[0], amount: -1 }] }),
       '“Expenses” has an entry that can’t be read',
     ],
+    [
+      'a note that is too long',
+      editBackup({ expenses: [{ ...backupV1.expenses[0], note: 'a'.repeat(2001) }] }),
+      'over the limit of 2,000 characters',
+    ],
+    [
+      'an amount that is too large',
+      editBackup({ expenses: [{ ...backupV1.expenses[0], amount: 10 ** 12 + 1 }] }),
+      'over the limit of 1,000 crore rupees',
+    ],
     ['a repeated id', editBackup({ loans: [...backupV1.loans, ...backupV1.loans] }), '“Loans” lists an entry twice'],
   ])('names the cause for %s', (_description, text, expectedMessage) => {
     expect(() => parseBackup(text)).toThrow(expectedMessage);

@@ -2,7 +2,9 @@ import type { CollectionName, StoredRecord } from '../records/collections';
 
 import { z } from 'zod';
 
+import { formatInteger } from '../currency/format';
 import { goalSchema } from '../goals/schema';
+import { MAX_AMOUNT_PAISE } from '../limits';
 import { COLLECTION_NAMES, COLLECTION_SCHEMAS } from '../records/collections';
 import { compileRecordSchema } from '../records/compileRecordSchema';
 import { timeMsSchema, tombstoneSchema } from '../records/fields';
@@ -58,14 +60,22 @@ function createDamageError(collection: CollectionName, problem: string): BackupE
   return new BackupError(`This backup is damaged: “${COLLECTION_LABELS[collection]}” ${problem}.`);
 }
 
+function describeInvalidEntry({ issues }: z.ZodError): string {
+  const issue = issues.find((candidate) => candidate.code === 'too_big');
+  if (!issue) return 'has an entry that can’t be read';
+  const maximum = Number(issue.maximum);
+  const unit = issue.origin === 'string' ? ' characters' : '';
+  return `has an entry over the limit of ${maximum === MAX_AMOUNT_PAISE ? '1,000 crore rupees' : formatInteger(maximum) + unit}`;
+}
+
 function parseRecords(collection: CollectionName, values: unknown, schema: z.ZodType<StoredRecord>): StoredRecord[] {
   if (!Array.isArray(values)) throw createDamageError(collection, 'is missing');
   const storedValues =
     collection === 'goalContributions' ? values.filter((value) => !isAutoContribution(value)) : values;
   return storedValues.map((value) => {
-    const record = compileRecordSchema(schema).safeParse(value).data;
-    if (!record) throw createDamageError(collection, 'has an entry that can’t be read');
-    return record;
+    const result = compileRecordSchema(schema).safeParse(value);
+    if (!result.success) throw createDamageError(collection, describeInvalidEntry(result.error));
+    return result.data;
   });
 }
 
