@@ -1,7 +1,7 @@
 import type { BrokerPlan } from '../../marketData/schema';
 import type { Draft } from '../../records/fields';
 import type { JournalReader } from '../../storage/snapshot';
-import type { Allocation, Contract, Fill, Trade } from '../../trades/schema';
+import type { Allocation, Contract, Trade } from '../../trades/schema';
 import type { Successor } from './successors';
 
 import { formatInteger } from '../../currency/format';
