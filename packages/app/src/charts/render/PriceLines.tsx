@@ -16,7 +16,7 @@ import { ChartCanvas, ChartFrame } from './ChartFrame';
 
 const LABEL_ROW_HEIGHT = 30;
 const HEIGHT_PER_INTERVAL = 66;
-const TIME_AXIS_HEIGHT = 24;
+const TIME_LABEL_HEIGHT = 24;
 /** The markers' positions, as fractions of the width. */
 const ENTRY_MARKER_RATIO = 0.42;
 const EXIT_MARKER_RATIO = 0.68;
@@ -79,7 +79,7 @@ export function PriceLines({ entry, exit, stopLoss, isStopLossMissed }: PriceLin
   const summary = [...lines.map((line) => `${line.label} at ${formatPrice(line.price)}`), timeLabel].join(', ');
 
   return (
-    <ChartFrame summary={summary} height={plotHeight + TIME_AXIS_HEIGHT}>
+    <ChartFrame summary={summary} height={plotHeight + TIME_LABEL_HEIGHT}>
       {(width) => (
         <>
           <ChartCanvas width={width} height={plotHeight}>
