@@ -20,7 +20,7 @@ describe('createLocalBriefing', () => {
         buildTrade({ qty: 130, entryPrice: 96, exitPrice: 81, stopLoss: 86 }),
         buildTrade({ pnlRupees: 3000, entryTime: '09:36' }),
       ],
-      'You made ₹1,050 on 2 trades: 1 win and 1 loss. 1 trade ran ₹650 past the stop-loss. 1 trade came too soon after a loss.',
+      'You made ₹1,050 on 2 trades: 1 win and 1 loss. You let 1 trade run ₹650 past the stop-loss. You took 1 trade too soon after a loss.',
     ],
     [
       'a day with only an open trade',

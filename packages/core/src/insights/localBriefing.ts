@@ -24,15 +24,15 @@ function describeFlags(type: FlagType, flags: readonly Flag[]): string {
   const trades = formatCount(flags.length, 'trade');
   switch (type) {
     case 'revenge':
-      return `${trades} came too soon after a loss.`;
+      return `You took ${trades} too soon after a loss.`;
     case 'stoploss': {
       const loss = sumBy(flags, (flag) => (flag.type === 'stoploss' ? flag.lossBeyondStop : 0));
-      return `${trades} ran ${formatAmount(loss)} past the stop-loss.`;
+      return `You let ${trades} run ${formatAmount(loss)} past the stop-loss.`;
     }
     case 'overtrading':
       return `You took ${trades} more than your limit.`;
     case 'dailyloss':
-      return `${trades} came after your loss limit.`;
+      return `You took ${trades} after hitting your loss limit.`;
   }
 }
 

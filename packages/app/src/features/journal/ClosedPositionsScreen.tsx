@@ -8,8 +8,7 @@ import { calculateStatistics } from '@niyam/core/stats/statistics';
 
 import { getPnlColor } from '../../theme/themes';
 import { Card } from '../../ui/Card';
-import { Figure } from '../../ui/Figure';
-import { Row } from '../../ui/layout';
+import { Figure, FigureGrid } from '../../ui/Figure';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { PositionList } from './PositionList';
@@ -40,11 +39,11 @@ export function ClosedPositionsScreen({
         header={
           <Card>
             {caption !== undefined && <Text variant="value">{caption}</Text>}
-            <Row>
+            <FigureGrid>
               <Figure label="Net P&L" value={formatPnl(netPnl)} color={getPnlColor(netPnl)} />
               <Figure label="Trades" value={formatInteger(positions.length)} />
               <Figure label="Win rate" value={formatPercent(winRate)} />
-            </Row>
+            </FigureGrid>
           </Card>
         }
       />
