@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 
 import { formatContract } from '../trades/contract';
 import { tradeSchema } from '../trades/schema';
-import { parseSymbol } from './symbols';
+import { normalizeSymbol, parseSymbol } from './symbols';
 
 const TODAY = '2027-01-19';
 
@@ -75,5 +75,11 @@ describe('parseSymbol', () => {
       }),
       { seed: 7, numRuns: 3_000 },
     );
+  });
+});
+
+describe('normalizeSymbol', () => {
+  it('composes a letter with its combining accent', () => {
+    expect(normalizeSymbol('Nestle\u0301 India')).toBe('NESTL\u00c9 INDIA');
   });
 });

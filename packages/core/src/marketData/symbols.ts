@@ -45,9 +45,10 @@ const DERIVATIVE_PATTERNS = [
 const DERIVATIVE_MARKER_PATTERN = /\d ?(CE|PE|CALL|PUT)\b|(\b|\d[A-Z]{3})FUT\b|^(OPT|FUT)(IDX|STK|\b)/;
 const STOCK_SYMBOL_PATTERN = /^\d*[A-Z][A-Z0-9&-]*$/;
 
-/** Upper case with single spaces, without an exchange prefix (`NSE:`) or a series suffix (`-EQ`). */
+/** Upper-case NFC with single spaces, without an exchange prefix (`NSE:`) or a series suffix (`-EQ`). */
 export function normalizeSymbol(text: string): string {
   return text
+    .normalize()
     .trim()
     .toUpperCase()
     .replace(/\s+/g, ' ')
