@@ -16,9 +16,10 @@ import {
   createSpreadExitInput,
   createSpreadExitSchema,
 } from '@niyam/core/trades/form/spreadExitForm';
-import { previewSpreadExit } from '@niyam/core/trades/form/tradePreview';
+import { previewSpreadExit, previewStopLossFlags } from '@niyam/core/trades/form/tradePreview';
 
 import { useToday } from '../../state/clock';
+import { disciplineRulesAtom } from '../../state/collections';
 import { tradeEditContextAtom, useTradeTransaction } from '../../state/tradeEditing';
 import { Button } from '../../ui/Button';
 import { FormScreen } from '../../ui/form/FormScreen';
@@ -26,6 +27,7 @@ import { SwitchField } from '../../ui/form/SwitchField';
 import { TextField } from '../../ui/form/TextField';
 import { useSaveForm } from '../../ui/form/useSaveForm';
 import { Text } from '../../ui/Text';
+import { FlagBanner } from '../../ui/trades/FlagBanner';
 import { OutcomeRow } from './OutcomeRow';
 import { TradeTimeField } from './TradeTimeField';
 
@@ -54,6 +56,7 @@ export function SpreadExitFormScreen({ route }: StaticScreenProps<SpreadExitPara
   const { position, legs, kind } = route.params;
   const today = useToday();
   const editContext = useAtomValue(tradeEditContextAtom);
+  const rules = useAtomValue(disciplineRulesAtom);
   const runTradeTransaction = useTradeTransaction();
   const schema = createSpreadExitSchema(legs, kind, today);
   const { control, ...form } = useSaveForm({ schema, defaultValues: createSpreadExitInput(legs, editContext.nowMs) });
@@ -95,6 +98,9 @@ export function SpreadExitFormScreen({ route }: StaticScreenProps<SpreadExitPara
           inputMode="decimal"
           autoFocus={index === 0}
         />
+      ))}
+      {previewStopLossFlags(preview, rules).map((flag) => (
+        <FlagBanner key={flag.trade.id} flag={flag} />
       ))}
       {kind === 'close' && (
         <TradeTimeField

@@ -225,6 +225,17 @@ describe('Spreads', () => {
     expect(screen.getByRole('button', { name: 'NIFTY spread, 2 legs, 26500 / 26700, +₹1,500' })).toBeOnTheScreen();
   });
 
+  it('warns before a leg is closed past its stop-loss', async () => {
+    await renderApp({
+      records: { trades: [...trades, buildTrade({ ...LEG, strike: 26900, entryPrice: 10, stopLoss: 8 })] },
+    });
+    await openTradesSegment('Journal');
+    await pressControl('Close');
+    await fillFields({ 'Price of NIFTY 26900 CE': '5' });
+
+    expect(screen.getByText(/stop-loss.*₹300/)).toBeOnTheScreen();
+  });
+
   it('expires every leg with one tap on Home', async () => {
     const { clock } = await renderApp({ records: { trades } });
     clock.setTime(parseIstTime('16:00'));

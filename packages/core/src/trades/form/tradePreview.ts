@@ -89,3 +89,8 @@ export function previewSpreadExit(
   }
   return createSpreadPosition([applyExit(position.firstTrade), ...position.trades.slice(1).map(applyExit)]);
 }
+
+/** A stop-loss flag depends on no other position, so `position` is indexed alone. */
+export function previewStopLossFlags(position: Position, rules: readonly DisciplineRules[]): Flag[] {
+  return buildFlagIndex(buildPositionIndex(position.trades), rules).flags.filter((flag) => flag.type === 'stoploss');
+}
