@@ -2,6 +2,7 @@ import type { Transaction } from '@niyam/core/storage/transaction';
 import type { TradeOptions } from '@niyam/core/testing/tradeBuilders';
 import type { Allocation } from '@niyam/core/trades/schema';
 
+import { listUpcomingExpiries } from '@niyam/core/marketData/expiries';
 import { buildTrade } from '@niyam/core/testing/tradeBuilders';
 import { DAY_MS, getIstDate } from '@niyam/core/time/ist';
 
@@ -57,6 +58,10 @@ const TODAY_TRADES: TradeOptions[] = [
   },
 ];
 
+function getNextExpiry({ underlying = 'NIFTY', instrumentType = 'index_option' }: TradeOptions, date: string): string {
+  return listUpcomingExpiries({ underlying, instrumentType }, date, 1)[0]!;
+}
+
 /** A year of trades, and a current day with two flags and an open position. Closed trades carry `allocations`. */
 export function addSampleTrades(transaction: Transaction, allocations: Allocation[]): void {
   const today = getIstDate(transaction.nowMs);
@@ -69,7 +74,7 @@ export function addSampleTrades(transaction: Transaction, allocations: Allocatio
   });
   const todayTrades = TODAY_TRADES.map(({ entryTime, exitTime = entryTime, ...options }) =>
     buildTrade({
-      expiry: today,
+      expiry: getNextExpiry(options, today),
       allocations,
       entryTime: `${today} ${entryTime}`,
       exitTime: `${today} ${exitTime}`,
