@@ -49,7 +49,15 @@ test('open spread', async ({ app }) => {
   const trades = [
     buildTrade({ ...leg, side: 'short', strike: 26500, entryPrice: 60 }),
     buildTrade({ ...leg, strike: 26700, entryPrice: 20, entryTime: '09:31' }),
-    buildTrade({ ...leg, side: 'short', optionType: 'PE', strike: 26100, entryPrice: 55, entryTime: '09:32' }),
+    buildTrade({
+      ...leg,
+      side: 'short',
+      optionType: 'PE',
+      strike: 26100,
+      entryPrice: 55,
+      stopLoss: 80,
+      entryTime: '09:32',
+    }),
     buildTrade({ ...leg, optionType: 'PE', strike: 25900, entryPrice: 25, entryTime: '09:33' }),
   ];
   await openForScreenshots(app, { records: { trades } });
@@ -63,4 +71,6 @@ test('open spread', async ({ app }) => {
   await app.pressControl('Close');
   await app.fillFields({ 'Price of NIFTY 26500 CE': '31.50', 'Price of NIFTY 26700 CE': '4.20' });
   await captureScreen(app, 'form-close-spread');
+  await app.fillFields({ 'Price of NIFTY 26100 PE': '92' });
+  await captureScreen(app, 'form-close-spread-stop-missed');
 });

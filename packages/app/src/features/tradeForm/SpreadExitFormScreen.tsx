@@ -5,6 +5,7 @@ import type { Position } from '@niyam/core/trades/positions';
 import type { Trade } from '@niyam/core/trades/schema';
 
 import { useAtomValue } from 'jotai';
+import { Fragment } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { formatInteger, formatPrice } from '@niyam/core/currency/format';
@@ -63,6 +64,7 @@ export function SpreadExitFormScreen({ route }: StaticScreenProps<SpreadExitPara
   const input = useWatch({ control }) as SpreadExitInput;
   const values = schema.safeParse(input).data;
   const preview = previewSpreadExit(position, values?.exits ?? [], editContext);
+  const flagsByLegId = new Map(previewStopLossFlags(preview, rules).map((flag) => [flag.trade.id, flag]));
 
   function saveValues({ exits }: SpreadExitValues): Promise<Trade[]> {
     return runTradeTransaction((transaction, context) =>
@@ -87,21 +89,25 @@ export function SpreadExitFormScreen({ route }: StaticScreenProps<SpreadExitPara
       }
     >
       <Text>{TEXTS[kind].instruction}</Text>
-      {legs.map((leg, index) => (
-        <TextField
-          key={leg.id}
-          control={control}
-          name={`prices.${index}`}
-          label={`Price of ${formatContract(leg)}`}
-          visibleLabel={describeLeg(leg)}
-          placeholder={input.expiresBlankLegs && canExpireWorthless(leg, today) ? 'Expired worthless' : 'Stays open'}
-          inputMode="decimal"
-          autoFocus={index === 0}
-        />
-      ))}
-      {previewStopLossFlags(preview, rules).map((flag) => (
-        <FlagBanner key={flag.trade.id} flag={flag} />
-      ))}
+      {legs.map((leg, index) => {
+        const flag = flagsByLegId.get(leg.id);
+        return (
+          <Fragment key={leg.id}>
+            <TextField
+              control={control}
+              name={`prices.${index}`}
+              label={`Price of ${formatContract(leg)}`}
+              visibleLabel={describeLeg(leg)}
+              placeholder={
+                input.expiresBlankLegs && canExpireWorthless(leg, today) ? 'Expired worthless' : 'Stays open'
+              }
+              inputMode="decimal"
+              autoFocus={index === 0}
+            />
+            {flag && <FlagBanner flag={flag} />}
+          </Fragment>
+        );
+      })}
       {kind === 'close' && (
         <TradeTimeField
           control={control}
